@@ -1,0 +1,6 @@
+export * from './adherence';
+export * from './calendar';
+export * from './model';
+export * from './plan';
+export * from './session';
+export * from './shifts';

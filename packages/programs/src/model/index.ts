@@ -1,0 +1,6 @@
+export * from './assessment';
+export * from './painReport';
+export * from './program';
+export * from './session';
+export * from './shiftSchedule';
+export * from './trainingHistory';

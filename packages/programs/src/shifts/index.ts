@@ -1,0 +1,2 @@
+export * from './shiftPresets';
+export * from './shiftStatus';
