@@ -1,6 +1,6 @@
 import type { BodyMeasurement } from './decodeLandmarks';
 import { createFilterStep, updateLandmarkFilter, type FilterSettings, type LandmarkFilter } from './landmarkFilter';
-import { LANDMARK_NAMES, type PoseFrame } from './landmarks';
+import { LANDMARK_NAMES, type Landmark, type PoseFrame } from './landmarks';
 import type { CameraFrame } from './PoseEstimator';
 import { calculateBodyDiameter, calculateBodyRegion, type Region } from './region';
 
