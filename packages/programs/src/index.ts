@@ -2,5 +2,6 @@ export * from './adherence';
 export * from './calendar';
 export * from './model';
 export * from './plan';
+export * from './reminders/planReminders';
 export * from './session';
 export * from './shifts';
