@@ -7,6 +7,7 @@ import {
   newPasswordSchema,
 } from './credentials';
 import { timeZoneSchema } from './primitives';
+import { profileSchema } from './profile';
 
 const tokenSchema = type('0 < string <= 256');
 
@@ -40,3 +41,6 @@ export type PasswordResetConfirmation = typeof passwordResetConfirmationSchema.i
 
 export const tokenPairSchema = type({ token: tokenSchema, refreshToken: tokenSchema });
 export type TokenPair = typeof tokenPairSchema.infer;
+
+export const signInResponseSchema = tokenPairSchema.merge({ profile: profileSchema });
+export type SignInResponse = typeof signInResponseSchema.infer;

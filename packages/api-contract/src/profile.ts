@@ -1,4 +1,6 @@
 import { type } from 'arktype';
+import { programActivationSchema, scheduleActivationSchema } from './activations';
+import { MAX_ACTIVATIONS_PER_REQUEST } from './limits';
 import { isoDateSchema, isoDateTimeSchema, timeZoneSchema, versionSchema } from './primitives';
 import { shiftScheduleSchema } from './shiftSchedule';
 
@@ -20,6 +22,7 @@ export const profileSchema = settingsSchema.merge({
   email: 'string',
   departmentId: 'string',
   departmentName: 'string',
+  station: 'string | null',
   inviteCodeId: 'string',
   signUpDate: isoDateSchema,
   createdAt: isoDateTimeSchema,
@@ -27,5 +30,12 @@ export const profileSchema = settingsSchema.merge({
 export type Profile = typeof profileSchema.infer;
 
 /** Holds only the fields that changed. For each field, the last update to reach the server wins. */
-export const profileUpdateSchema = settingsSchema.merge({ timeZone: timeZoneSchema }).partial();
+export const profileUpdateSchema = settingsSchema
+  .merge({
+    timeZone: timeZoneSchema,
+    // An activation replaces the stored one of the same kind and `effectiveDate`.
+    programActivations: programActivationSchema.array().atMostLength(MAX_ACTIVATIONS_PER_REQUEST),
+    scheduleActivations: scheduleActivationSchema.array().atMostLength(MAX_ACTIVATIONS_PER_REQUEST),
+  })
+  .partial();
 export type ProfileUpdate = typeof profileUpdateSchema.infer;

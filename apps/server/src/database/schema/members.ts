@@ -54,6 +54,8 @@ export const invites = pgTable(
       .default('issued'),
     expiresAt: instant().notNull(),
     createdAt: instant().notNull(),
+    /** When a clinician acknowledged that the invite is about to expire. */
+    reviewedAt: instant(),
   },
   (table) => [
     index('invites_member_index').on(table.memberId),

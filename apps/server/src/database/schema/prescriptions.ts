@@ -17,6 +17,8 @@ export const programs = pgTable(
       .references(() => members.id),
     /** Counts from 1 for each member. */
     version: integer().notNull(),
+    name: text().notNull(),
+    publishedByName: text().notNull(),
     prescribedBy: text().notNull(),
     focusAreas: jsonb().$type<FocusArea[]>().notNull(),
     items: jsonb().$type<Omit<ProgramItem, 'programId'>[]>().notNull(),
@@ -38,6 +40,8 @@ export const assessmentTasks = pgTable(
     createdAt: instant().notNull(),
     /** When the server received the task's first assessment. */
     completedAt: instant(),
+    /** When a clinician acknowledged that the task is overdue. */
+    reviewedAt: instant(),
   },
   (table) => [
     index('assessment_tasks_member_index').on(table.memberId),
