@@ -1,0 +1,16 @@
+export * from './assessments';
+export * from './attention';
+export * from './auditLog';
+export * from './excusedRanges';
+export * from './history';
+export * from './invites';
+export * from './members';
+export * from './paging';
+export * from './programs';
+export * from './reports';
+export * from './roster';
+export * from './rosterImport';
+export * from './screenings';
+export * from './staffUsers';
+export * from './templates';
+export { nameSchema } from './fields';
