@@ -16,3 +16,9 @@ export interface PoseEstimator {
   /** Tracks one body from call to call, so frames must arrive in capture order. */
   estimatePose(frame: CameraFrame): PoseFrame;
 }
+
+/** One value for each of BlazePose's two models. */
+export interface PoseModels<Value> {
+  detector: Value;
+  landmark: Value;
+}

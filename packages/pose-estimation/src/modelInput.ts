@@ -1,17 +1,12 @@
-import type { CameraFrame } from './PoseEstimator';
+import type { CameraFrame, PoseModels } from './PoseEstimator';
 import { calculateLetterboxRegion, projectToFrame, type Region } from './region';
 
 export const DETECTOR_INPUT_SIZE = 224;
 export const LANDMARK_INPUT_SIZE = 256;
 const CHANNEL_COUNT = 3;
 
-export interface InputTensors {
-  detector: Float32Array<ArrayBuffer>;
-  landmark: Float32Array<ArrayBuffer>;
-}
-
 /** A driver calls this once and overwrites the tensors for each frame. */
-export function allocateInputTensors(): InputTensors {
+export function allocateInputTensors(): PoseModels<Float32Array<ArrayBuffer>> {
   'worklet';
   return {
     detector: new Float32Array(DETECTOR_INPUT_SIZE * DETECTOR_INPUT_SIZE * CHANNEL_COUNT),
