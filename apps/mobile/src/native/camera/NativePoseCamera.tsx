@@ -1,0 +1,78 @@
+import type { PoseFrame } from '@fitness/pose-estimation';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Camera, getDefaultCameraDevice, type CameraDevice } from 'react-native-vision-camera';
+import type { CameraFacing, PoseCameraError, PoseCameraProps } from '../../services/camera';
+import type { ErrorReporter } from './frameProcessor';
+import { usePoseFrameOutput } from './usePoseFrameOutput';
+
+const PREVIEW_FRAME_RATE = 30;
+
+/** Unlike `useCameraDevice`, this distinguishes a missing camera from one that is still loading. */
+function useDefaultDevice(facing: CameraFacing, onError: ErrorReporter): CameraDevice | undefined {
+  const [device, setDevice] = useState<CameraDevice>();
+  const reportError = useEffectEvent(onError);
+  useEffect(() => {
+    let isCurrent = true;
+    getDefaultCameraDevice(facing).then(
+      (defaultDevice) => {
+        if (!isCurrent) return;
+        setDevice(defaultDevice);
+        if (!defaultDevice) reportError('noCamera', `No camera has position ${facing}`);
+      },
+      (error: unknown) => {
+        if (isCurrent) reportError('cameraFailed', String(error));
+      },
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [facing]);
+  return device;
+}
+
+export function NativePoseCamera({ facing, isActive, onPose, onError }: PoseCameraProps): ReactElement | null {
+  function reportError(error: PoseCameraError, message: string): void {
+    console.warn(`${error}: ${message}`);
+    onError(error);
+  }
+
+  // A frame that was being analysed when the camera stopped arrives afterwards.
+  function reportPose(poseFrame: PoseFrame): void {
+    if (isActive) onPose(poseFrame);
+  }
+
+  const device = useDefaultDevice(facing, reportError);
+  const frameOutput = usePoseFrameOutput(reportPose, reportError);
+  const { width, height } = useWindowDimensions();
+  if (!device) return null;
+
+  // Frames must stay unmirrored. On iOS, mirrorMode applies to the preview and the frames alike, so it is off and the
+  // view is flipped. On Android, 'auto' mirrors the front camera's preview and never its frames.
+  const isIos = Platform.OS === 'ios';
+  return (
+    <View style={[StyleSheet.absoluteFill, isIos && facing === 'front' && styles.mirrored]}>
+      <Camera
+        // On iOS, VisionCamera reads the interface orientation only on mount and when the phone moves. Changing the
+        // orientation lock rotates the interface of a phone that stands still.
+        key={width > height ? 'landscape' : 'portrait'}
+        style={StyleSheet.absoluteFill}
+        device={device}
+        isActive={isActive}
+        outputs={[frameOutput]}
+        // Without this bias, iOS favours the preview and delivers frames as large as the screen.
+        constraints={[{ fps: PREVIEW_FRAME_RATE }, { resolutionBias: frameOutput }]}
+        mirrorMode={isIos ? 'off' : 'auto'}
+        orientationSource="interface"
+        resizeMode="contain"
+        // Android's default SurfaceView does not support view layering, which the skeleton overlay needs.
+        implementationMode="compatible"
+        onError={(error) => reportError('cameraFailed', error.message)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -1,0 +1,54 @@
+import type { PoseFrame } from '@fitness/pose-estimation';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform } from 'react-native';
+import { CommonResolutions, useFrameOutput, type CameraFrameOutput } from 'react-native-vision-camera';
+import { scheduleOnRN } from 'react-native-worklets';
+import { createFrameProcessor, type ErrorReporter, type FrameProcessor } from './frameProcessor';
+import { loadPoseModels } from './loadPoseModels';
+
+/** Frames are dropped by design while the model runs. Without a handler, VisionCamera logs a warning for each. */
+function ignoreDroppedFrame(): void {}
+
+/** Returns a camera output that analyses frames once the models have loaded. Callbacks run on the React Native thread. */
+export function usePoseFrameOutput(onPose: (poseFrame: PoseFrame) => void, onError: ErrorReporter): CameraFrameOutput {
+  const [frameProcessor, setFrameProcessor] = useState<FrameProcessor>();
+  const reportPose = useEffectEvent(onPose);
+  const reportError = useEffectEvent(onError);
+
+  // The processor is created once per mount, because a new one would lose the tracked body.
+  useEffect(() => {
+    let isMounted = true;
+    const receivePose = (poseFrame: PoseFrame): void => {
+      if (isMounted) reportPose(poseFrame);
+    };
+    const receiveError: ErrorReporter = (error, message) => {
+      if (isMounted) reportError(error, message);
+    };
+    const sendPose = (poseFrame: PoseFrame): void => {
+      'worklet';
+      scheduleOnRN(receivePose, poseFrame);
+    };
+    const sendError: ErrorReporter = (error, message) => {
+      'worklet';
+      scheduleOnRN(receiveError, error, message);
+    };
+
+    const isIos = Platform.OS === 'ios';
+    loadPoseModels().then(
+      (models) =>
+        setFrameProcessor(() => createFrameProcessor({ models, isIos, onPose: sendPose, onError: sendError })),
+      (error: unknown) => receiveError('modelFailed', String(error)),
+    );
+    return () => {
+      isMounted = false;
+    };
+  }, []);
+
+  return useFrameOutput({
+    targetResolution: CommonResolutions.VGA_4_3,
+    pixelFormat: 'rgb',
+    enablePhysicalBufferRotation: true,
+    onFrame: frameProcessor,
+    onFrameDropped: ignoreDroppedFrame,
+  });
+}
