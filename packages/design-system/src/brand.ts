@@ -34,6 +34,3 @@ export const HERO_BACKGROUND = {
   gridColor: '#FFFFFF',
   gridOpacity: 0.024,
 };
-
-/** The fill of a figure that is drawn as a silhouette. */
-export const SILHOUETTE_COLOR = '#343B3F';

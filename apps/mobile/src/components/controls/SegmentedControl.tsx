@@ -1,0 +1,64 @@
+import { MIN_TARGET_SIZE, RADII, SPACING } from '@fitness/design-system';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../services/ServicesContext';
+import { useTheme } from '../../theme';
+import { Text } from '../content/Text';
+import { Pressable } from './Pressable';
+
+interface SegmentedControlProps<Value extends string> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+
+  function selectValue(nextValue: Value): void {
+    haptics.playEffect('selection');
+    onChange(nextValue);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceRaised }]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => selectValue(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && { backgroundColor: colors.text }]}>
+              <Text variant="bodyStrong" size={15} maxScale={1.5} color={isSelected ? 'background' : 'textSecondary'}>
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', paddingHorizontal: SPACING.xxs, borderRadius: RADII.tile },
+  target: { flexGrow: 1, minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, paddingVertical: SPACING.xxs },
+  segment: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: 9,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,4 @@
+export * from './fonts';
+export * from './textScale';
+export * from './ThemeProvider';
+export * from './useTextStyle';
