@@ -56,3 +56,7 @@ export function isExerciseId(id: string): id is ExerciseId {
 export function isAssessmentTypeId(id: string): id is AssessmentTypeId {
   return ASSESSMENT_TYPE_IDS.some((typeId) => typeId === id);
 }
+
+export function getOppositeSide(side: Side): Side {
+  return side === 'left' ? 'right' : 'left';
+}

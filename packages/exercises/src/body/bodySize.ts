@@ -1,0 +1,34 @@
+import { calculateDistance } from './geometry';
+import { MIN_VISIBILITY, type SideJoints, type Skeleton } from './skeleton';
+
+/** The length of an arm with its hand, relative to the leg from hip to ankle. */
+const ARM_TO_LEG_RATIO = 0.7;
+/** The height of the eyes above the shoulders plus that of the ankle above the sole, in torso lengths. */
+const HEAD_AND_FOOT_TORSO_LENGTHS = 0.5;
+
+/** Returns the bounding box of the confident landmarks, as fractions of the frame. */
+export function calculateBoxSize(skeleton: Skeleton): { width: number; height: number } {
+  const joints = skeleton.allJoints.filter(({ visibility }) => visibility >= MIN_VISIBILITY);
+  return {
+    width: calculateSpan(joints.map(({ x }) => x)) / skeleton.frameWidth,
+    height: calculateSpan(joints.map(({ y }) => y)) / skeleton.frameHeight,
+  };
+}
+
+/** Returns the height in pixels that the body has when standing, whatever its current pose. */
+export function calculateStandingHeight(joints: SideJoints, torsoLength: number): number {
+  return calculateLegLength(joints) + torsoLength * (1 + HEAD_AND_FOOT_TORSO_LENGTHS);
+}
+
+/** Returns the length in pixels that the body has with an arm overhead, whatever its current pose. */
+export function calculateReach(joints: SideJoints, torsoLength: number): number {
+  return calculateLegLength(joints) * (1 + ARM_TO_LEG_RATIO) + torsoLength;
+}
+
+function calculateLegLength({ hip, knee, ankle }: SideJoints): number {
+  return calculateDistance(hip, knee) + calculateDistance(knee, ankle);
+}
+
+function calculateSpan(values: readonly number[]): number {
+  return values.length === 0 ? 0 : Math.max(...values) - Math.min(...values);
+}

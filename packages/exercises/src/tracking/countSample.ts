@@ -1,0 +1,60 @@
+import { advanceAttempt } from './attempt';
+import { advanceHold, createHeldRep, EMPTY_HOLD } from './hold';
+import { judgeAttempt } from './judgeAttempt';
+import { sumDurationMs, type Sample } from './sample';
+import { hasRelocated } from './spikes';
+import { getHold, type Tracker, type TrackerUpdate } from './tracker';
+
+const START_POSE_WINDOW_MS = 1000;
+/** A member who stays outside the start range for this long is resting, not repeating. */
+const MAX_ATTEMPT_MS = 20_000;
+
+/** Advances the rep state machine by one sample. Nothing counts while a position hint is shown. */
+export function countSample(tracker: Tracker, sample: Sample): TrackerUpdate {
+  const { tracker: countedTracker, rep } = countRep(tracker, sample);
+  return { tracker: recordStartPose(countedTracker, sample), rep };
+}
+
+function countRep(tracker: Tracker, sample: Sample): TrackerUpdate {
+  if (tracker.position.fault !== null) return { tracker: { ...tracker, attempt: null }, rep: null };
+  if (tracker.requiredHoldMs !== null) return countHeldRep(tracker, sample, tracker.requiredHoldMs);
+  return countMovingRep(tracker, sample);
+}
+
+function countHeldRep(tracker: Tracker, sample: Sample, requiredHoldMs: number): TrackerUpdate {
+  const hold = advanceHold(tracker.movement, getHold(tracker, sample.stageIndex), sample, tracker.startSamples);
+  const isComplete = hold.heldMs >= requiredHoldMs;
+  return {
+    tracker: { ...tracker, holds: { ...tracker.holds, [sample.stageIndex]: isComplete ? EMPTY_HOLD : hold } },
+    rep: isComplete ? createHeldRep(tracker.movement, hold, sample) : null,
+  };
+}
+
+function countMovingRep(tracker: Tracker, sample: Sample): TrackerUpdate {
+  const { movement, startSamples, startPhaseMs } = tracker;
+  if (!tracker.attempt) {
+    const hasLeftStart = startPhaseMs > 0 && sample.zone !== 'start';
+    return { tracker: { ...tracker, attempt: hasLeftStart ? { samples: [sample], startPhaseMs } : null }, rep: null };
+  }
+
+  const startBody = startSamples.at(-1)?.body ?? sample.body;
+  if (hasRelocated(startBody, sample.body) || sumDurationMs(tracker.attempt.samples) > MAX_ATTEMPT_MS) {
+    return { tracker: { ...tracker, attempt: null, startSamples: [] }, rep: null };
+  }
+
+  const { attempt, finishedAttempt } = advanceAttempt(tracker.attempt, sample);
+  return {
+    tracker: { ...tracker, attempt },
+    rep: finishedAttempt && judgeAttempt(movement, finishedAttempt, startSamples),
+  };
+}
+
+function recordStartPose(tracker: Tracker, sample: Sample): Tracker {
+  const { position, startSamples, startPhaseMs } = tracker;
+  const isOutOfPosition = position.fault !== null && !position.pending?.isClearing;
+  if (isOutOfPosition) return { ...tracker, startSamples: [], startPhaseMs: 0 };
+  if (sample.zone !== 'start') return { ...tracker, startPhaseMs: 0 };
+
+  const keptSamples = sumDurationMs(startSamples) >= START_POSE_WINDOW_MS ? startSamples.slice(1) : startSamples;
+  return { ...tracker, startSamples: [...keptSamples, sample], startPhaseMs: startPhaseMs + sample.intervalMs };
+}

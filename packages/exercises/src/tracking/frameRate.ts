@@ -1,0 +1,12 @@
+/** The interval at 6 frames a second, rounded up to allow for timestamp jitter. */
+export const MAX_FRAME_INTERVAL_MS = 170;
+const INTERVAL_COUNT = 5;
+
+export function appendInterval(intervalsMs: readonly number[], intervalMs: number): number[] {
+  return [...intervalsMs, intervalMs].slice(-INTERVAL_COUNT);
+}
+
+/** A majority of the recent intervals must be long, so that one dropped frame does not pause counting. */
+export function isFrameRateLow(intervalsMs: readonly number[]): boolean {
+  return intervalsMs.filter((intervalMs) => intervalMs > MAX_FRAME_INTERVAL_MS).length > intervalsMs.length / 2;
+}

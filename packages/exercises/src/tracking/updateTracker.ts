@@ -1,0 +1,75 @@
+import type { PoseFrame } from '@fitness/pose-estimation';
+import { isJointVisible } from '../body/skeleton';
+import { countSample } from './countSample';
+import { debounceFault } from './debounce';
+import { appendInterval, isFrameRateLow } from './frameRate';
+import { observeFrame, type Observation } from './observation';
+import { checkPosition, type PositionHint } from './positionCheck';
+import { findZone, readAngle, type Sample, type Zone } from './sample';
+import { hasJumped, MAX_SPIKE_MS } from './spikes';
+import { interruptTracker, type Tracker, type TrackerUpdate } from './tracker';
+
+/** A longer gap between frames means that the camera was off. */
+const MAX_FRAME_GAP_MS = 2000;
+
+export function updateTracker(previous: Tracker, frame: PoseFrame): TrackerUpdate {
+  const { timestampMs } = frame;
+  if (!Number.isFinite(timestampMs) || timestampMs === previous.lastFrameMs) return { tracker: previous, rep: null };
+
+  const intervalMs = timestampMs - (previous.lastFrameMs ?? timestampMs);
+  if (intervalMs < 0 || intervalMs > MAX_FRAME_GAP_MS) return updateTracker(interruptTracker(previous), frame);
+
+  const tracker: Tracker = {
+    ...previous,
+    lastFrameMs: timestampMs,
+    frameIntervalsMs: appendInterval(previous.frameIntervalsMs, intervalMs),
+    spikeStartMs: null,
+  };
+  const observation = observeFrame(tracker.movement, tracker.side, frame);
+
+  const spikeStartMs = previous.spikeStartMs ?? timestampMs;
+  if (isSpike(previous.observation, observation, intervalMs) && timestampMs - spikeStartMs < MAX_SPIKE_MS) {
+    return { tracker: { ...tracker, spikeStartMs }, rep: null };
+  }
+
+  if (observation) return trackObservation(tracker, observation, timestampMs);
+  const emptyTracker = { ...tracker, observation: null, sample: null, attempt: null, startPhaseMs: 0 };
+  return { tracker: applyHint(emptyTracker, 'stepIntoView', timestampMs), rep: null };
+}
+
+function isSpike(previous: Observation | null, current: Observation | null, intervalMs: number): boolean {
+  return previous !== null && (current === null || hasJumped(previous, current, intervalMs));
+}
+
+function trackObservation(tracker: Tracker, observation: Observation, timestampMs: number): TrackerUpdate {
+  const { body, requiredJoints } = observation;
+  const reading = readAngle(tracker.movement, tracker.range, body, tracker.startSamples);
+  const zone = findZone(reading, tracker.sample?.zone ?? 'between');
+  const positionHint = checkPosition(tracker.movement, observation, {
+    isCounting: tracker.position.fault === null,
+    isInStartRange: zone === 'start',
+    isUnderway: isUnderway(tracker, zone),
+  });
+  const sample: Sample = {
+    ...reading,
+    timestampMs,
+    intervalMs: timestampMs - (tracker.sample?.timestampMs ?? timestampMs),
+    body,
+    zone,
+    isVisible: requiredJoints.every(isJointVisible),
+    isInPosition: positionHint !== 'getIntoPosition',
+  };
+
+  const hint = isFrameRateLow(tracker.frameIntervalsMs) ? 'lowFrameRate' : positionHint;
+  return countSample(applyHint({ ...tracker, observation, sample }, hint, timestampMs), sample);
+}
+
+function isUnderway({ requiredHoldMs, position, attempt, startPhaseMs }: Tracker, zone: Zone): boolean {
+  const isCounting = position.fault === null;
+  if (requiredHoldMs !== null) return isCounting || zone === 'target';
+  return isCounting && (attempt !== null || startPhaseMs > 0);
+}
+
+function applyHint(tracker: Tracker, hint: PositionHint | null, timestampMs: number): Tracker {
+  return { ...tracker, position: debounceFault(tracker.position, hint, timestampMs) };
+}
