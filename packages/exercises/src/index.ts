@@ -22,3 +22,6 @@ export {
   type TrackerStatus,
 } from './tracking/trackerStatus';
 export { updateTracker } from './tracking/updateTracker';
+export { calculateJointAngle } from './body/geometry';
+export { createSkeleton, isJointVisible } from './body/skeleton';
+export { calculateMedian } from './statistics';
