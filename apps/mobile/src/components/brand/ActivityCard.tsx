@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   overline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   overlineText: { flexShrink: 1 },
   titles: { marginVertical: SPACING.xxs, gap: SPACING.xxs },
-  titlesBesideIllustration: { width: '48%' },
+  titlesBesideIllustration: { width: 134 },
   metric: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
   caption: { marginTop: -3 },
 });

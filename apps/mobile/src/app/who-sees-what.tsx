@@ -1,0 +1,1 @@
+export { WhoSeesWhatScreen as default } from '../features/privacy/WhoSeesWhatScreen';

@@ -1,0 +1,60 @@
+import { SPACING } from '@fitness/design-system';
+import { formatFocusAreas } from '@fitness/exercises';
+import type { Program } from '@fitness/programs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Target from 'lucide-react-native/icons/target';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Divider, HeroCard, IconTile, LoopingFigure, Row, Sheet } from '../../components';
+import { formatDueDays, formatPrescription } from './prescriptionTexts';
+import type { RoutineItem } from './routineItems';
+
+interface ExerciseSheetProps {
+  routineItem: RoutineItem;
+  program: Program;
+  onClose: () => void;
+}
+
+export function ExerciseSheet({ routineItem: { item, exercise }, program, onClose }: ExerciseSheetProps): ReactNode {
+  return (
+    <Sheet
+      isVisible
+      onClose={onClose}
+      title={exercise.name}
+      description={exercise.instructions}
+      footer={<Button label="Close" variant="secondary" onPress={onClose} />}
+    >
+      <HeroCard contentStyle={styles.demonstration}>
+        <LoopingFigure movement={exercise} side={item.side === 'each' ? null : item.side} range={item} />
+      </HeroCard>
+      <View>
+        <Row
+          title={formatPrescription(item)}
+          subtitle={formatDueDays(item)}
+          leading={<IconTile icon={CalendarDays} />}
+        />
+        <Divider />
+        {program.focusAreas.length > 0 && (
+          <>
+            <Row
+              title={formatFocusAreas(program.focusAreas)}
+              subtitle="Your program’s focus"
+              leading={<IconTile icon={Target} />}
+            />
+            <Divider />
+          </>
+        )}
+        <Row
+          title={program.prescribedBy}
+          subtitle="Prescribed this program"
+          leading={<IconTile icon={Stethoscope} />}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  demonstration: { height: 236, paddingTop: SPACING.sm, paddingBottom: 0 },
+});

@@ -1,0 +1,83 @@
+import { MIN_TARGET_SIZE, RADII, SPACING } from '@fitness/design-system';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, formatCount, Icon, Pressable, Text, useAnnouncement } from '../../components';
+import { useMemberData, useSyncStatus } from '../../data/hooks';
+import { useLastSyncText } from './useLastSyncText';
+
+const OFFLINE_MESSAGE = 'No signal. Your work is saved on this phone and will be sent when you reconnect.';
+const FAILURE_MESSAGE = 'That didn’t go through. Your work is saved on this phone. The sync log in Profile says why.';
+
+function PendingStatus(): ReactNode {
+  const member = useMemberData();
+  const { pendingCount, isSyncing, lastError } = useSyncStatus();
+  const [hasRetried, setHasRetried] = useState(false);
+  const failureMessage = lastError === 'offline' || lastError === 'timeout' ? OFFLINE_MESSAGE : FAILURE_MESSAGE;
+  const hasRetryFailed = hasRetried && !isSyncing;
+  useAnnouncement(hasRetryFailed ? failureMessage : null);
+
+  async function retrySync(): Promise<void> {
+    await member.syncNow();
+    setHasRetried(true);
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.status}>
+          <Icon icon={CloudUpload} size={20} color="warning" isScalable />
+          <Text variant="bodyStrong" size={15} style={styles.label}>
+            {formatCount(pendingCount, 'pending sync')}
+          </Text>
+        </View>
+        <Pressable aria-busy={isSyncing} disabled={isSyncing} onPress={() => void retrySync()} style={styles.action}>
+          <Text variant="bodyStrong" size={15} color={isSyncing ? 'textSecondary' : 'accentText'}>
+            {isSyncing ? 'Syncing…' : 'Sync now'}
+          </Text>
+        </Pressable>
+      </View>
+      {hasRetryFailed && (
+        <Text variant="caption" color="textSecondary" style={styles.failure}>
+          {failureMessage}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function SyncedStatus(): ReactNode {
+  const lastSync = useLastSyncText();
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.status}>
+        <Icon icon={CloudCheck} size={20} color="textSecondary" isScalable />
+        <Text size={15} style={styles.label}>
+          Everything is synced
+        </Text>
+      </View>
+      {lastSync && (
+        <View style={styles.action}>
+          <Text variant="caption" color="textSecondary">
+            {lastSync.text}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function SyncCard(): ReactNode {
+  const { pendingCount } = useSyncStatus();
+  return <Card style={styles.card}>{pendingCount > 0 ? <PendingStatus /> : <SyncedStatus />}</Card>;
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0, paddingHorizontal: 14, borderRadius: RADII.notice },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
+  status: { flexShrink: 1, paddingVertical: SPACING.sm, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  label: { flexShrink: 1 },
+  action: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  failure: { paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,17 @@
+import Unlink from 'lucide-react-native/icons/unlink';
+import type { ReactNode } from 'react';
+import { Button, goBack, StateScreen, Wordmark } from '../components';
+import { useFirstScreenPath } from './useFirstScreenPath';
+
+export function NotFoundScreen(): ReactNode {
+  const firstScreenPath = useFirstScreenPath();
+  return (
+    <StateScreen
+      header={<Wordmark />}
+      icon={Unlink}
+      title="That link doesn’t work"
+      description="It doesn’t lead to anything in this version of the app."
+      footer={<Button label="Continue" onPress={() => goBack(firstScreenPath)} />}
+    />
+  );
+}
