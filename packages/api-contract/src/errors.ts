@@ -4,6 +4,7 @@ import { type } from 'arktype';
 export const ERROR_MESSAGES = {
   invalidRequest: 'The request is not valid.',
   bodyTooLarge: 'The request is too large.',
+  requestTimeout: 'The request took too long to arrive.',
   notFound: 'That was not found.',
   rateLimited: 'Too many attempts. Wait a few minutes and try again.',
   serviceUnavailable: 'The server is unavailable right now. Try again in a moment.',

@@ -14,3 +14,4 @@ export * from './programs';
 export * from './sessions';
 export * from './shiftSchedule';
 export * from './sync';
+export type { paths } from './generated/openApiTypes';

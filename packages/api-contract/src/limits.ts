@@ -1,5 +1,6 @@
 export const MAX_BODY_BYTES = 1_048_576;
 export const MAX_BODY_DEPTH = 16;
+export const MAX_KEYS_PER_OBJECT = 64;
 
 export const MAX_RESULTS_PER_SESSION = 100;
 export const MAX_STAGES_PER_RESULT = 8;

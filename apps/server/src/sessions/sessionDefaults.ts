@@ -1,0 +1,57 @@
+import { MAX_SESSION_DURATION_SECONDS, type SessionUpload } from '@fitness/api-contract';
+import { getMemberDate, type ExerciseResult, type IsoDate, type IsoDateTime, type Session } from '@fitness/programs';
+import type { SignedInMember } from '../auth/memberAccess';
+import type { Queryable } from '../database/database';
+import { listScheduleActivations } from '../history/activationQueries';
+
+function applyResultDefaults(result: SessionUpload['results'][number]): ExerciseResult {
+  return {
+    programItemId: null,
+    side: null,
+    repsPrescribed: result.repsVerified,
+    repsRejected: 0,
+    meanQuality: 0,
+    stageCounts: [result.repsVerified],
+    rejectionCounts: {},
+    ...result,
+  };
+}
+
+function calculateDurationSeconds(startedAt: IsoDateTime, endedAt: IsoDateTime): number {
+  const elapsedSeconds = Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / 1000);
+  return Math.min(Math.max(elapsedSeconds, 0), MAX_SESSION_DURATION_SECONDS);
+}
+
+async function calculateProgramDate(
+  queryable: Queryable,
+  { memberId, revision, timeZone }: SignedInMember,
+  startedAt: IsoDateTime,
+): Promise<IsoDate> {
+  const scheduleActivations = await listScheduleActivations(queryable, {
+    memberId,
+    afterRevision: 0,
+    lastRevision: revision,
+  });
+  return getMemberDate({ scheduleActivations }, Date.parse(startedAt), timeZone);
+}
+
+/** Fills in the fields that an API client may omit. The phone sends them all. */
+export async function applySessionDefaults(
+  queryable: Queryable,
+  member: SignedInMember,
+  upload: SessionUpload,
+  now: Date,
+): Promise<Session> {
+  const startedAt = upload.startedAt ?? upload.endedAt ?? now.toISOString();
+  const endedAt = upload.endedAt ?? startedAt;
+  return {
+    stopDetail: null,
+    muted: false,
+    ...upload,
+    startedAt,
+    endedAt,
+    programDate: upload.programDate ?? (await calculateProgramDate(queryable, member, startedAt)),
+    durationSeconds: upload.durationSeconds ?? calculateDurationSeconds(startedAt, endedAt),
+    results: upload.results.map(applyResultDefaults),
+  };
+}

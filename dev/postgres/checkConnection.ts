@@ -1,0 +1,3 @@
+import { exitUnlessPostgresIsReachable } from './connectionProblem';
+
+await exitUnlessPostgresIsReachable();
