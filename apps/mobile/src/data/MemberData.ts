@@ -12,13 +12,14 @@ import type {
   TrainingHistory,
 } from '@fitness/programs';
 import type { LocalPreferences } from '../database/localPreferences';
+import type { ProfileSettings } from '../database/profileTypes';
 import type { OutboxItem, StoredAssessment, StoredSession, SyncLogEntry } from '../database/recordTypes';
 import type { SyncError } from '../sync/SyncError';
 
 /** After `failed` (for example on a full disk) the same call can be repeated. */
 export type SaveResult = { kind: 'saved' } | { kind: 'failed' };
 
-export type SyncedPreferences = Pick<Profile, 'spokenFeedbackDefault' | 'defaultCamera' | 'shiftSchedule'>;
+export type SyncedPreferences = Omit<ProfileSettings, 'safetyAcceptedVersion'>;
 
 export interface SyncStatus {
   isSyncing: boolean;
@@ -58,6 +59,7 @@ export interface MemberQueries {
   /** Tasks with no assessment on this phone, earliest due date first. */
   listOpenTasks: () => AssessmentTask[];
   findPainReport: (painReportId: string) => PainReport | null;
+  getSyncLog: () => SyncLog;
 }
 
 export interface MemberCommands {
@@ -77,7 +79,6 @@ export interface MemberData extends MemberQueries, MemberCommands {
   /** Defers new program versions and shift schedules until the returned function is called. */
   holdProgramActivation: () => () => void;
   getSyncStatus: () => SyncStatus;
-  getSyncLog: () => SyncLog;
   /** Ignores the backoff and retries failed records. It never rejects: the outcome is in `getSyncStatus`. */
   syncNow: () => Promise<void>;
 }

@@ -1,10 +1,9 @@
-import type { TimeOfDay } from '@fitness/programs';
+import type { ReminderTimes } from '@fitness/programs';
 
 /** A member's settings that stay on this phone. */
 export interface LocalPreferences {
   areRemindersEnabled: boolean;
-  /** Null means no reminder on that kind of day. */
-  reminderTimes: { onShift: TimeOfDay | null; offShift: TimeOfDay | null };
+  reminderTimes: ReminderTimes;
   hasSeenCameraPrimer: boolean;
   lastSeenProgramVersion: number | null;
 }

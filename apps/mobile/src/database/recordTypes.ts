@@ -25,7 +25,7 @@ export type StoredSession = Session & { syncState: SyncState };
 export type StoredAssessment = Assessment & { syncState: SyncState };
 
 export interface OutboxItem extends RecordReference {
-  id: number;
+  id: string;
   syncState: Exclude<SyncState, 'synced'>;
   attempts: number;
   lastError: SyncError | null;

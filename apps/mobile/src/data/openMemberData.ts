@@ -1,0 +1,63 @@
+import { listOutboxItems } from '../database/repositories/outbox';
+import { getSyncProgress } from '../database/repositories/syncProgress';
+import { saveAbandonedCheckpoints } from '../database/saveRecord';
+import type { Services } from '../services/Services';
+import type { SyncContext } from '../sync/SyncContext';
+import { createSyncScheduler } from '../sync/syncScheduler';
+import { createDayTracker } from './dayTracker';
+import { createMemberCommands } from './memberCommands';
+import type { MemberData, SyncStatus } from './MemberData';
+import { createMemberQueries } from './memberQueries';
+
+/** Starts sync and day tracking for one member. After `close`, reads and saves still work, but nothing is sent. */
+export function openMemberData(
+  context: SyncContext,
+  { connectivity, appLifecycle }: Pick<Services, 'connectivity' | 'appLifecycle'>,
+  onChange: () => void,
+): { memberData: MemberData; close: () => void } {
+  const { userId, store, memberClient } = context;
+  const dayTracker = createDayTracker(context, onChange);
+  const scheduler = createSyncScheduler(context, { onStateChange: onChange, onDownloaded: dayTracker.refreshDay });
+
+  function refreshAndSync(): void {
+    dayTracker.refreshDay();
+    void scheduler.requestSync();
+  }
+
+  function getSyncStatus(): SyncStatus {
+    const outboxItems = store.read((database) => listOutboxItems(database, userId));
+    return {
+      ...scheduler.getState(),
+      lastSyncedAt: store.read((database) => getSyncProgress(database, userId)).lastSyncedAt,
+      pendingCount: outboxItems.length,
+      failedCount: outboxItems.filter(({ syncState }) => syncState === 'failed').length,
+    };
+  }
+
+  saveAbandonedCheckpoints(context);
+  refreshAndSync();
+  const subscriptions = [
+    connectivity.subscribe((isConnected) => {
+      if (isConnected) void scheduler.requestSync();
+    }),
+    appLifecycle.subscribe((isForeground) => {
+      if (isForeground) refreshAndSync();
+    }),
+  ];
+
+  return {
+    memberData: {
+      ...createMemberQueries(context),
+      ...createMemberCommands(context, refreshAndSync),
+      holdProgramActivation: dayTracker.holdActivation,
+      getSyncStatus,
+      syncNow: () => scheduler.requestSync({ isForced: true }),
+    },
+    close() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      memberClient.close();
+      scheduler.stop();
+      dayTracker.stop();
+    },
+  };
+}

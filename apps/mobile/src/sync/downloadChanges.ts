@@ -1,0 +1,27 @@
+import { syncPageSchema } from '@fitness/api-contract';
+import { getLatestProgramVersion } from '../database/repositories/programs';
+import { getSyncProgress } from '../database/repositories/syncProgress';
+import { getSyncError } from './api/ApiResult';
+import { storeSyncPage } from './storeSyncPage';
+import type { SyncContext } from './SyncContext';
+import type { SyncError } from './SyncError';
+
+/** Downloads every page after the stored cursor. Each page is one transaction, so an interrupted restore resumes. */
+export async function downloadChanges(context: SyncContext): Promise<SyncError | null> {
+  const { userId, store, memberClient } = context;
+  const query = store.read((database) => ({
+    cursor: getSyncProgress(database, userId).cursor,
+    programVersion: getLatestProgramVersion(database, userId),
+  }));
+  const result = await memberClient.sendRequest({
+    responseSchema: syncPageSchema,
+    callEndpoint: (client, init) => client.GET('/sync', { ...init, params: { query } }),
+  });
+  if (result.kind !== 'ok') return getSyncError(result);
+
+  store.writeMember(userId, (transaction) => {
+    // A rebuild during the request resets the cursor. Storing this page would then skip all earlier history.
+    if (getSyncProgress(transaction, userId).cursor === query.cursor) storeSyncPage(transaction, result.data);
+  });
+  return result.data.hasMore ? downloadChanges(context) : null;
+}
