@@ -8,20 +8,20 @@ interface Drawing {
   viewBox: string;
 }
 
-const drawingCaches = { app: new WeakMap<FigurePose, Drawing>(), silhouette: new WeakMap<FigurePose, Drawing>() };
+// The cache is bounded, because the app draws a fixed set of static poses.
+const drawingCache = new Map<string, Drawing>();
 
-function getDrawing(pose: FigurePose, paletteName: keyof typeof drawingCaches): Drawing {
-  const cache = drawingCaches[paletteName];
-  const drawing = cache.get(pose) ?? {
+function getDrawing(pose: FigurePose, paletteName: keyof typeof FIGURE_PALETTES): Drawing {
+  const key = JSON.stringify([pose, paletteName]);
+  const drawing = drawingCache.get(key) ?? {
     paths: buildFigurePaths(pose, FIGURE_PALETTES[paletteName]),
     viewBox: computeFloorViewBox([pose]),
   };
-  cache.set(pose, drawing);
+  drawingCache.set(key, drawing);
   return drawing;
 }
 
 interface FigureProps {
-  /** Its paths are cached by object identity. */
   pose: FigurePose;
   isSilhouette?: boolean;
   isCentered?: boolean;

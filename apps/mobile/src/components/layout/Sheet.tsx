@@ -111,5 +111,12 @@ const styles = StyleSheet.create({
   dismissArea: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
   panel: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, overflow: 'hidden' },
   content: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.xl, paddingBottom: SPACING.xxs, gap: SPACING.sm },
+  iconDisc: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    borderRadius: RADII.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   footer: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.xs, gap: SPACING.sm },
 });
