@@ -26,7 +26,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSCameraUsageDescription: CAMERA_USAGE_DESCRIPTION },
+    infoPlist: {
+      NSCameraUsageDescription: CAMERA_USAGE_DESCRIPTION,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_IDENTIFIER,
