@@ -27,6 +27,8 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  // Playwright reads a fixture's dependencies from its destructuring pattern, which can be empty.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   {
     files: ['{apps/mobile,apps/console,dev/preview}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },

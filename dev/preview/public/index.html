@@ -24,6 +24,6 @@
     </script>
   </head>
   <body>
-    <main id="root"></main>
+    <div id="root"></div>
   </body>
 </html>

@@ -1,10 +1,8 @@
 import initSqlJs from 'sql.js';
+import { TEST_EPOCH_MS, TEST_TIME_ZONE } from '../../../../packages/programs/test/testTime';
 import { createFakeServices, type FakeServices, type FakeServicesOptions } from './fakeServices';
 
-export const TEST_TIME_ZONE = 'America/Los_Angeles';
-
-/** Thursday, 14 January 2027, 14:20 in `TEST_TIME_ZONE`. */
-export const TEST_EPOCH_MS = Date.parse('2027-01-14T14:20:00-08:00');
+export { TEST_EPOCH_MS, TEST_TIME_ZONE };
 
 /** By default the server is unreachable and the camera delivers no frames. */
 export async function createTestServices(options: Partial<FakeServicesOptions> = {}): Promise<FakeServices> {
