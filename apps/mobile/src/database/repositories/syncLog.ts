@@ -1,31 +1,10 @@
-import { and, desc, eq, notInArray } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import type { Database } from '../../services/storage';
 import type { SyncLogEntry } from '../recordTypes';
 import { syncLogEntries } from '../schema';
 
-const MAX_ENTRY_COUNT = 50;
-
-/** Replaces the record's previous entry, and keeps the member's newest `MAX_ENTRY_COUNT` entries. */
-export function appendSyncLogEntry(database: Database, entry: SyncLogEntry): void {
-  const { userId, recordId } = entry;
-  const isOwned = eq(syncLogEntries.userId, userId);
-  database
-    .delete(syncLogEntries)
-    .where(and(isOwned, eq(syncLogEntries.recordId, recordId)))
-    .run();
-  database.insert(syncLogEntries).values({ userId, recordId, entry }).run();
-
-  const newestIds = database
-    .select({ id: syncLogEntries.id })
-    .from(syncLogEntries)
-    .where(isOwned)
-    .orderBy(desc(syncLogEntries.id))
-    .limit(MAX_ENTRY_COUNT);
-  database
-    .delete(syncLogEntries)
-    .where(and(isOwned, notInArray(syncLogEntries.id, newestIds)))
-    .run();
-}
+/** Entries of lost records are exempt, so later uploads cannot displace the only report of a loss. */
+const MAX_ENTRY_COUNT = 30;
 
 /** Newest first. */
 export function listSyncLogEntries(database: Database, userId: string): SyncLogEntry[] {
@@ -36,4 +15,18 @@ export function listSyncLogEntries(database: Database, userId: string): SyncLogE
     .orderBy(desc(syncLogEntries.id))
     .all()
     .map(({ entry }) => entry);
+}
+
+/** Replaces the record's previous entry, and deletes the oldest entries beyond `MAX_ENTRY_COUNT`. */
+export function appendSyncLogEntry(database: Database, entry: SyncLogEntry): void {
+  const { userId, recordId } = entry;
+  const expiredRecordIds = listSyncLogEntries(database, userId)
+    .filter(({ outcome }) => outcome !== 'lost')
+    .slice(MAX_ENTRY_COUNT - 1)
+    .map((expiredEntry) => expiredEntry.recordId);
+  database
+    .delete(syncLogEntries)
+    .where(and(eq(syncLogEntries.userId, userId), inArray(syncLogEntries.recordId, [recordId, ...expiredRecordIds])))
+    .run();
+  database.insert(syncLogEntries).values({ userId, recordId, entry }).run();
 }

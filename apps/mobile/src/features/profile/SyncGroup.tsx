@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { Button, Chip, Row, RowGroup } from '../../components';
+import { useMemberQuery, useSyncStatus } from '../../data/hooks';
+import { loadSyncLog } from '../syncLog/loadSyncLog';
+import { SyncFailureNotice } from '../syncLog/SyncFailureNotice';
+import { useManualSync } from '../syncLog/useManualSync';
+
+function getProblemLabel(lostCount: number, failedCount: number): string | null {
+  if (lostCount > 0) return `${lostCount} lost`;
+  return failedCount > 0 ? `${failedCount} failed` : null;
+}
+
+export function SyncGroup(): ReactNode {
+  const { pendingCount, failedCount } = useSyncStatus();
+  const { repair } = useMemberQuery(loadSyncLog);
+  const { lastSyncLabel, isSyncing, error, startSync } = useManualSync();
+  const problemLabel = getProblemLabel(repair?.lostCount ?? 0, failedCount);
+  const status =
+    pendingCount > 0
+      ? ({ icon: CloudUpload, iconColor: 'warning', title: `${pendingCount} pending` } as const)
+      : { icon: CloudCheck, title: 'All synced' };
+
+  return (
+    <>
+      {error && <SyncFailureNotice error={error} />}
+      <RowGroup>
+        <Row
+          {...status}
+          subtitle={isSyncing ? 'Syncing…' : lastSyncLabel}
+          trailing={
+            <Button label="Sync now" variant="secondary" isCompact isDisabled={isSyncing} onPress={startSync} />
+          }
+        />
+        <Row
+          icon={RotateCcwClock}
+          title="Sync log"
+          trailing={problemLabel !== null && <Chip label={problemLabel} tone="warning" />}
+          onPress={() => router.push('/sync-log')}
+        />
+        <Row icon={ShieldCheck} title="Who sees what" onPress={() => router.push('/who-sees-what')} />
+      </RowGroup>
+    </>
+  );
+}
