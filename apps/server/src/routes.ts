@@ -11,6 +11,7 @@ import { registerPainReportRoutes } from './painReports/painReportRoutes';
 import { registerProfileRoutes } from './profile/profileRoutes';
 import { registerProgramRoutes } from './programs/programRoutes';
 import { registerSessionRoutes } from './sessions/sessionRoutes';
+import { registerStaffRoutes } from './staff/staffRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
 
 export async function registerRoutes(server: Server, dependencies: Dependencies): Promise<void> {
@@ -26,6 +27,7 @@ export async function registerRoutes(server: Server, dependencies: Dependencies)
   registerAssessmentRoutes(server, dependencies);
   registerPainReportRoutes(server, dependencies);
   registerSyncRoutes(server, dependencies);
+  await server.register(registerStaffRoutes, dependencies);
 
   registerHealthRoutes(server, dependencies);
   server.get('/openapi.json', { config: { access: publicAccess }, schema: { hide: true } }, () => server.swagger());

@@ -7,7 +7,7 @@ const MAX_ATTEMPTS = 100;
 /** Adds a job for a task of `createTaskList`. In a transaction, the job exists only if the transaction commits. */
 export async function enqueueJob(
   queryable: Queryable,
-  taskName: 'sendMail' | 'sendEmailedCode' | 'startPasswordReset',
+  taskName: 'sendMail' | 'sendEmailedCode' | 'startPasswordReset' | 'startStaffPasswordReset',
   payload: object,
 ): Promise<void> {
   await queryable.execute(

@@ -4,10 +4,15 @@ import { sendEmailedCode, type EmailedCodeJob } from '../credentials/emailedCode
 import type { Dependencies } from '../dependencies';
 import { describeError } from '../logging/describeError';
 import type { Mail } from '../mail/mailer';
+import { startStaffPasswordReset } from '../staff/auth/passwordReset';
+import { refreshAllSummaries } from '../staff/summaries/summaryService';
 import { deleteExpiredRows } from './deleteExpiredRows';
 
 /** Each entry runs on one replica only. */
-export const CRONTAB = ['0 * * * * deleteExpiredRows ?max=1'].join('\n');
+export const CRONTAB = [
+  '0 * * * * deleteExpiredRows ?max=1',
+  '* * * * * refreshSummaries ?max=1&jobKey=refreshSummaries',
+].join('\n');
 
 /** graphile-worker logs and stores the message of a task's error, so the original message is replaced. */
 function defineTask<Payload>(runTask: (payload: Payload) => Promise<unknown>): Task {
@@ -25,6 +30,10 @@ export function createTaskList(dependencies: Dependencies): TaskList {
     sendMail: defineTask((mail: Mail) => dependencies.mailer.sendMail(mail)),
     sendEmailedCode: defineTask((job: EmailedCodeJob) => sendEmailedCode(dependencies, job)),
     startPasswordReset: defineTask(({ email }: { email: string }) => startPasswordReset(dependencies.database, email)),
+    startStaffPasswordReset: defineTask(({ email }: { email: string }) =>
+      startStaffPasswordReset(dependencies.database, email),
+    ),
+    refreshSummaries: defineTask(() => refreshAllSummaries(dependencies.database, dependencies.clock.now())),
     deleteExpiredRows: defineTask(() => deleteExpiredRows(dependencies)),
   };
 }

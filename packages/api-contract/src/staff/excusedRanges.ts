@@ -1,8 +1,8 @@
 import { dateRangeSchema } from '../primitives';
-import { createLineSchema } from './fields';
+import { createLineSchema, createOptionalSchema } from './fields';
 
 export const excusedRangeInputSchema = dateRangeSchema
-  .merge({ reason: createLineSchema(200).or('null') })
+  .merge({ reason: createOptionalSchema(createLineSchema(200)) })
   .narrow(
     ({ startDate, endDate }, context) =>
       startDate <= endDate ||

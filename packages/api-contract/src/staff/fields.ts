@@ -2,8 +2,10 @@ import { FOCUS_AREAS } from '@fitness/exercises';
 import { type, type Out, type Type } from 'arktype';
 import { isStorableText } from '../primitives';
 
+type TextSchema = Type<(In: string) => Out<string>>;
+
 /** For one line of typed text. The server reports `expected`, and a form shows `message` beside its field. */
-export function createLineSchema(maxLength: number): Type<(In: string) => Out<string>> {
+export function createLineSchema(maxLength: number): TextSchema {
   return type.string
     .pipe((text) => text.normalize('NFC').replace(/\s+/g, ' ').trim())
     .narrow((text, context) => {
@@ -19,6 +21,11 @@ export function createLineSchema(maxLength: number): Type<(In: string) => Out<st
         context.reject({ expected: 'free of control characters', message: 'Remove the hidden control characters' })
       );
     });
+}
+
+/** Reads blank text as null. `schema.or('null')` would pass null to the predicate of `schema`. */
+export function createOptionalSchema(schema: TextSchema): Type<(In: string | null) => Out<string | null>> {
+  return type('string | null').pipe((text) => (text?.trim() ? schema(text) : null));
 }
 
 export const nameSchema = createLineSchema(100);

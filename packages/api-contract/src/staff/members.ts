@@ -2,7 +2,7 @@ import { type } from 'arktype';
 import { emailSchema } from '../credentials';
 import { uuidSchema } from '../primitives';
 import { shiftScheduleSchema } from '../shiftSchedule';
-import { countSchema, createLineSchema, nameSchema } from './fields';
+import { countSchema, createLineSchema, createOptionalSchema, nameSchema } from './fields';
 
 export const MAX_BULK_MEMBERS = 5000;
 
@@ -10,10 +10,10 @@ export const memberParamsSchema = type({ memberId: uuidSchema });
 
 export const memberInputSchema = type({
   name: nameSchema,
-  employeeId: createLineSchema(40).or('null'),
-  station: createLineSchema(60).or('null'),
-  shift: createLineSchema(40).or('null'),
-  email: emailSchema.or('null'),
+  employeeId: createOptionalSchema(createLineSchema(40)),
+  station: createOptionalSchema(createLineSchema(60)),
+  shift: createOptionalSchema(createLineSchema(40)),
+  email: createOptionalSchema(emailSchema),
 });
 export type MemberInput = typeof memberInputSchema.infer;
 

@@ -1,0 +1,81 @@
+import { memberInputSchema, type MemberInput } from '@fitness/api-contract/staff';
+import { ArkErrors } from 'arktype';
+import { hasSplitName, type Header, type RosterField } from './header';
+
+export type RowResult = { kind: 'member'; member: MemberInput } | { kind: 'error'; message: string };
+
+const FIELD_LABELS: Record<string, string> = {
+  name: 'name',
+  employeeId: 'employee ID',
+  station: 'station',
+  shift: 'shift',
+  email: 'email',
+};
+
+const EMPTY_MARKER = /^(?:|[-–—]+|n\/a|nan|none|null)$/i;
+const SPREADSHEET_ERROR = /^#(?:N\/A|[A-Z/0]+[!?]|#+)$/;
+const TOTALS_LABEL = /^(?:grand |sub)?totals?\b/i;
+const SECTION_OR_FOOTER = /^(?:(?:station|battalion|page) \d|shift \w$|\w shift$|(?:printed|generated|exported)\b)/i;
+const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?e\+\d+$/i;
+const GROUPED_DIGITS = /^[1-9]\d{0,2}(?:[,. ]\d{3})+$/;
+
+type GetCell = (field: RosterField) => string;
+
+function readName(getCell: GetCell, header: Header): string {
+  if (hasSplitName(header)) return `${getCell('firstName')} ${getCell('lastName')}`;
+  // Beside a "Surname" column, "Name" holds either the whole name or only the rest of it.
+  const name = getCell('name');
+  const getMissingPart = (field: RosterField): string =>
+    ` ${name.replaceAll(',', '')} `.includes(` ${getCell(field)} `) ? '' : getCell(field);
+  return `${getMissingPart('firstName')} ${name} ${getMissingPart('lastName')}`.trim();
+}
+
+/** Converts full-width digits, and integers that an export wrote as "12.0". */
+function readOptionalValue(cell: string): string | null {
+  return EMPTY_MARKER.test(cell) ? null : cell.normalize('NFKC').replace(/^(\d+)[.,]00?$/, '$1');
+}
+
+function findLayoutProblem(cells: string[], header: Header): string | undefined {
+  const [firstValue = '', ...otherValues] = cells.filter((cell) => cell !== '');
+  if (TOTALS_LABEL.test(firstValue)) return 'This is a totals row, not a member.';
+  if (otherValues.length === 0 && SECTION_OR_FOOTER.test(firstValue))
+    return 'This is a heading or a footer, not a member.';
+  if (cells.slice(header.headings.length).some((cell) => cell !== '')) {
+    return 'The row has more values than the header has columns. Put quotes around a value that contains a comma.';
+  }
+  return undefined;
+}
+
+function findCellProblem(getCell: GetCell, header: Header): string | undefined {
+  const errorValue = [...header.columnIndexes.keys()].map(getCell).find((cell) => SPREADSHEET_ERROR.test(cell));
+  if (errorValue) return `A cell holds the spreadsheet error ${errorValue}. Type its value or clear it.`;
+
+  if (hasSplitName(header) && getCell('firstName') === '') return 'The first name is missing.';
+  if (hasSplitName(header) && getCell('lastName') === '') return 'The last name is missing.';
+  if (!/\p{Letter}/u.test(readName(getCell, header))) return 'The name is missing or has no letters.';
+
+  const employeeId = getCell('employeeId');
+  if (SCIENTIFIC_NOTATION.test(employeeId) || GROUPED_DIGITS.test(employeeId)) {
+    return `The employee ID ${employeeId} was reformatted as a number. Format the column as text and type the ID again.`;
+  }
+  return undefined;
+}
+
+export function parseRow(cells: string[], header: Header): RowResult {
+  const getCell: GetCell = (field) => cells[header.columnIndexes.get(field) ?? -1] ?? '';
+  const problem = findLayoutProblem(cells, header) ?? findCellProblem(getCell, header);
+  if (problem) return { kind: 'error', message: problem };
+
+  const member = memberInputSchema({
+    name: readName(getCell, header),
+    employeeId: readOptionalValue(getCell('employeeId')),
+    station: readOptionalValue(getCell('station')),
+    shift: readOptionalValue(getCell('shift')),
+    email: readOptionalValue(getCell('email')),
+  });
+  if (member instanceof ArkErrors) {
+    const messages = member.map((error) => `The ${FIELD_LABELS[error.propString]} must be ${error.expected}.`);
+    return { kind: 'error', message: messages.join(' ') };
+  }
+  return { kind: 'member', member };
+}

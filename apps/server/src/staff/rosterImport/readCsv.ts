@@ -1,0 +1,34 @@
+import { isUtf8 } from 'node:buffer';
+import Papa from 'papaparse';
+import { findHeader, HEADER_SEARCH_ROW_COUNT } from './header';
+import { RosterFileError } from './RosterFileError';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+
+// Papa Parse guesses from the field counts of the first rows, which a title above the header distorts.
+function selectDelimiter(text: string): string {
+  const countKnownHeadings = (delimiter: string): number => {
+    const { data } = Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
+    return findHeader(data)?.columnIndexes.size ?? 0;
+  };
+  return DELIMITERS.reduce((best, delimiter) =>
+    countKnownHeadings(delimiter) > countKnownHeadings(best) ? delimiter : best,
+  );
+}
+
+export function readCsvRows(bytes: Uint8Array): string[][] {
+  if (!isUtf8(bytes)) {
+    throw new RosterFileError('The file is not UTF-8 text. Save it as "CSV UTF-8" or as an Excel workbook (.xlsx).');
+  }
+  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter: selectDelimiter(text) });
+  const [quoteError] = errors;
+  if (quoteError) {
+    const rowNumber = (quoteError.row ?? 0) + 1;
+    throw new RosterFileError(
+      `Row ${rowNumber} has a misplaced quotation mark. Remove it, or put quotes around the whole value.`,
+    );
+  }
+  // After a delimiter and a space, the parser keeps a value's enclosing quotes.
+  return data.map((cells) => cells.map((cell) => cell.replace(/^ +"(.*)"$/, '$1')));
+}
