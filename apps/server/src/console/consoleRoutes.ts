@@ -7,7 +7,8 @@ import type { Server } from '../http/server';
 
 /** Serves the built console under /console/. */
 export async function registerConsoleRoutes(server: Server, { config }: Dependencies): Promise<void> {
-  await server.register(fastifyStatic, { root: config.consoleDirectory, serve: false });
+  // The directory does not exist in development, where Vite serves the console.
+  await server.register(fastifyStatic, { root: config.consoleDirectory, serve: false, suppressWarning: true });
 
   for (const url of ['/', '/console']) {
     server.get(url, { config: { access: publicAccess }, schema: { hide: true } }, (_request, reply) =>
