@@ -48,7 +48,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
-    'expo-asset',
+    ['expo-asset', { assets: ['./assets/notification_icon.png'] }],
     'expo-font',
     'expo-sqlite',
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],

@@ -2,7 +2,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import type { Services } from '../services/Services';
 import { cameraPermission } from './camera/cameraPermission';
-import { NativePoseCamera } from './camera/NativePoseCamera';
+import { createNativePoseCamera } from './camera/NativePoseCamera';
 import { appLifecycle, connectivity } from './deviceState';
 import { createDisplay } from './display';
 import { haptics } from './haptics';
@@ -31,7 +31,7 @@ export async function createNativeServices(): Promise<Services> {
     databaseFile: createDatabaseFile(),
     journalFiles: createJournalFiles(),
     tokenStore: await createKeychainTokenStore(),
-    PoseCamera: NativePoseCamera,
+    PoseCamera: createNativePoseCamera(),
     cameraPermission,
     speech: createSpeechSynthesizer(),
     haptics,

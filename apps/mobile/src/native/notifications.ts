@@ -8,6 +8,8 @@ import type { LocalNotification, Notifications } from '../services/Notifications
 import type { PermissionStatus } from '../services/Permission';
 
 const ANDROID_CHANNEL = { id: 'reminders', name: 'Reminders', sound: 'default' };
+/** The expo-asset plugin in app.config.ts adds this drawable. */
+const ANDROID_ICON_RESOURCE = 'notification_icon';
 
 function getPermissionStatus({ authorizationStatus }: NotificationSettings): PermissionStatus {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
@@ -22,7 +24,7 @@ async function scheduleNotification({ id, epochMs, title, body }: LocalNotificat
       id,
       title,
       body,
-      android: { channelId: ANDROID_CHANNEL.id, pressAction: { id: 'default' } },
+      android: { channelId: ANDROID_CHANNEL.id, smallIcon: ANDROID_ICON_RESOURCE, pressAction: { id: 'default' } },
       ios: { sound: 'default' },
     },
     // The default alarm is exact, which needs a special permission on Android.

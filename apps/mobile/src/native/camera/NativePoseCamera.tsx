@@ -1,37 +1,25 @@
 import type { PoseFrame } from '@fitness/pose-estimation';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Camera, getDefaultCameraDevice, type CameraDevice } from 'react-native-vision-camera';
-import type { CameraFacing, PoseCameraError, PoseCameraProps } from '../../services/camera';
-import type { ErrorReporter } from './frameProcessor';
+import { Camera } from 'react-native-vision-camera';
+import type { PoseCameraError, PoseCameraProps } from '../../services/camera';
+import { createPoseModelLoader, type PoseModelLoader } from './poseModelLoader';
+import { useDefaultDevice } from './useDefaultDevice';
 import { usePoseFrameOutput } from './usePoseFrameOutput';
 
 const PREVIEW_FRAME_RATE = 30;
 
-/** Unlike `useCameraDevice`, this distinguishes a missing camera from one that is still loading. */
-function useDefaultDevice(facing: CameraFacing, onError: ErrorReporter): CameraDevice | undefined {
-  const [device, setDevice] = useState<CameraDevice>();
-  const reportError = useEffectEvent(onError);
-  useEffect(() => {
-    let isCurrent = true;
-    getDefaultCameraDevice(facing).then(
-      (defaultDevice) => {
-        if (!isCurrent) return;
-        setDevice(defaultDevice);
-        if (!defaultDevice) reportError('noCamera', `No camera has position ${facing}`);
-      },
-      (error: unknown) => {
-        if (isCurrent) reportError('cameraFailed', String(error));
-      },
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [facing]);
-  return device;
+interface NativePoseCameraProps extends PoseCameraProps {
+  loadModels: PoseModelLoader;
 }
 
-export function NativePoseCamera({ facing, isActive, onPose, onError }: PoseCameraProps): ReactElement | null {
+function NativePoseCamera({
+  loadModels,
+  facing,
+  isActive,
+  onPose,
+  onError,
+}: NativePoseCameraProps): ReactElement | null {
   function reportError(error: PoseCameraError, message: string): void {
     console.warn(`${error}: ${message}`);
     onError(error);
@@ -43,7 +31,7 @@ export function NativePoseCamera({ facing, isActive, onPose, onError }: PoseCame
   }
 
   const device = useDefaultDevice(facing, reportError);
-  const frameOutput = usePoseFrameOutput(reportPose, reportError);
+  const frameOutput = usePoseFrameOutput(loadModels, reportPose, reportError);
   const { width, height } = useWindowDimensions();
   if (!device) return null;
 
@@ -71,6 +59,12 @@ export function NativePoseCamera({ facing, isActive, onPose, onError }: PoseCame
       />
     </View>
   );
+}
+
+/** Every mount of the returned component shares one pair of models. */
+export function createNativePoseCamera(): ComponentType<PoseCameraProps> {
+  const loadModels = createPoseModelLoader();
+  return (props) => <NativePoseCamera {...props} loadModels={loadModels} />;
 }
 
 const styles = StyleSheet.create({

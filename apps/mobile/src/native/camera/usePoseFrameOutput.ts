@@ -4,13 +4,17 @@ import { Platform } from 'react-native';
 import { CommonResolutions, useFrameOutput, type CameraFrameOutput } from 'react-native-vision-camera';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createFrameProcessor, type ErrorReporter, type FrameProcessor } from './frameProcessor';
-import { loadPoseModels } from './loadPoseModels';
+import type { PoseModelLoader } from './poseModelLoader';
 
 /** Frames are dropped by design while the model runs. Without a handler, VisionCamera logs a warning for each. */
 function ignoreDroppedFrame(): void {}
 
 /** Returns a camera output that analyses frames once the models have loaded. Callbacks run on the React Native thread. */
-export function usePoseFrameOutput(onPose: (poseFrame: PoseFrame) => void, onError: ErrorReporter): CameraFrameOutput {
+export function usePoseFrameOutput(
+  loadModels: PoseModelLoader,
+  onPose: (poseFrame: PoseFrame) => void,
+  onError: ErrorReporter,
+): CameraFrameOutput {
   const [frameProcessor, setFrameProcessor] = useState<FrameProcessor>();
   const reportPose = useEffectEvent(onPose);
   const reportError = useEffectEvent(onError);
@@ -34,7 +38,7 @@ export function usePoseFrameOutput(onPose: (poseFrame: PoseFrame) => void, onErr
     };
 
     const isIos = Platform.OS === 'ios';
-    loadPoseModels().then(
+    loadModels().then(
       (models) =>
         setFrameProcessor(() => createFrameProcessor({ models, isIos, onPose: sendPose, onError: sendError })),
       (error: unknown) => receiveError('modelFailed', String(error)),
@@ -42,7 +46,7 @@ export function usePoseFrameOutput(onPose: (poseFrame: PoseFrame) => void, onErr
     return () => {
       isMounted = false;
     };
-  }, []);
+  }, [loadModels]);
 
   return useFrameOutput({
     targetResolution: CommonResolutions.VGA_4_3,

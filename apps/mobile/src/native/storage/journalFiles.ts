@@ -29,8 +29,11 @@ export function createJournalFiles(): FileStore {
       commitStagedFile(fileName);
     },
     deleteFile(fileName) {
-      const file = new File(committedDirectory, fileName);
-      if (file.exists) file.delete();
+      // A staged copy that a failed write left behind would otherwise restore the file at the next launch.
+      for (const directory of [stagedDirectory, committedDirectory]) {
+        const file = new File(directory, fileName);
+        if (file.exists) file.delete();
+      }
     },
   };
 }

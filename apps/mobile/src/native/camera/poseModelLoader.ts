@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { loadTensorflowModel, type ModelSource, type TfliteModel } from 'react-native-fast-tflite';
 import type { TflitePoseModels } from './tflitePoseEstimator';
 
-let modelsPromise: Promise<TflitePoseModels> | undefined;
+export type PoseModelLoader = () => Promise<TflitePoseModels>;
 
 /** In an Android release build an asset id resolves to a resource name, which fast-tflite cannot open as a URL. */
 async function resolveModelSource(assetId: number): Promise<ModelSource> {
@@ -29,7 +29,7 @@ async function loadLandmarkModel(source: ModelSource): Promise<TfliteModel> {
   }
 }
 
-async function createPoseModels(): Promise<TflitePoseModels> {
+async function loadPoseModels(): Promise<TflitePoseModels> {
   return {
     // The detector has sparse tensors, so it gets no delegate.
     detector: await loadTensorflowModel(await resolveModelSource(detectorAssetId), []),
@@ -37,11 +37,14 @@ async function createPoseModels(): Promise<TflitePoseModels> {
   };
 }
 
-/** Loads the models once per launch, since fast-tflite never frees a delegate. A failed load is tried again. */
-export function loadPoseModels(): Promise<TflitePoseModels> {
-  modelsPromise ??= createPoseModels().catch((error: unknown) => {
-    modelsPromise = undefined;
-    throw error;
-  });
-  return modelsPromise;
+/** The loader keeps the models once they have loaded, because fast-tflite never frees a delegate. */
+export function createPoseModelLoader(): PoseModelLoader {
+  let modelsPromise: Promise<TflitePoseModels> | undefined;
+  return () => {
+    modelsPromise ??= loadPoseModels().catch((error: unknown) => {
+      modelsPromise = undefined;
+      throw error;
+    });
+    return modelsPromise;
+  };
 }
