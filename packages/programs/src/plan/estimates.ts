@@ -1,3 +1,4 @@
+import { ATTEMPTS_PER_SIDE, SIDES, type AssessmentType } from '@fitness/exercises';
 import type { DueEntry } from '../adherence';
 
 export const SESSION_CAP_SECONDS = 600;
@@ -18,6 +19,11 @@ export function sumCounts(counts: readonly number[]): number {
 export function estimateEntrySeconds({ item, exercise }: DueEntry, sets: readonly PlannedSet[]): number {
   const secondsPerRep = exercise.estSecondsPerRep + (item.holdSeconds ?? 0);
   return SETUP_SECONDS + sumCounts(sets.flat()) * secondsPerRep + (sets.length - 1) * REST_SECONDS;
+}
+
+export function estimateAssessmentSeconds({ isPerSide, stageCount, estSecondsPerRep }: AssessmentType): number {
+  const sideCount = isPerSide ? SIDES.length : 1;
+  return sideCount * (SETUP_SECONDS + ATTEMPTS_PER_SIDE * stageCount * estSecondsPerRep);
 }
 
 /** Rounds an estimate up to the whole minutes that a screen shows. */

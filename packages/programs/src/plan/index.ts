@@ -1,4 +1,11 @@
-export { REST_SECONDS, roundUpToMinutes, SESSION_CAP_SECONDS, sumCounts, type PlannedSet } from './estimates';
+export {
+  estimateAssessmentSeconds,
+  REST_SECONDS,
+  roundUpToMinutes,
+  SESSION_CAP_SECONDS,
+  sumCounts,
+  type PlannedSet,
+} from './estimates';
 export * from './programBudget';
 export {
   createSessionPlan,
