@@ -1,0 +1,56 @@
+import {
+  formatDuration,
+  getPromptedStageIndex,
+  getSessionSecondsLeft,
+  SIDE_TEXTS,
+  type SessionState,
+} from '@fitness/programs';
+import type { ReactNode } from 'react';
+import { Text } from '../../../components';
+import { useSession } from '../store/SessionStoreContext';
+import { fitLineFontSize } from './textFit';
+import { useHudLayout } from './useHudLayout';
+
+const FONT_SIZE = 26;
+
+function selectProgressText({ phase, currentSet }: SessionState): string {
+  const { movement, side, setIndex, setCount } = currentSet;
+  if (phase === 'rest' || phase === 'turnPhone') return setIndex > 0 ? `Set ${setIndex} done` : 'Up next';
+  const setText = `Set ${setIndex + 1} of ${setCount}`;
+  const stageText = `Stage ${getPromptedStageIndex(currentSet) + 1} of ${movement.stageCount}`;
+  const stepText = movement.stageCount > 1 ? stageText : setText;
+  if (!side) return stepText;
+  return setCount > 1 || movement.stageCount > 1 ? `${SIDE_TEXTS[side]} · ${stepText}` : SIDE_TEXTS[side];
+}
+
+export function HudTitle(): ReactNode {
+  const { isLandscape, title } = useHudLayout();
+  const name = useSession((state) => state.currentSet.movement.name);
+  const progressText = useSession(selectProgressText);
+  const secondsLeft = useSession(getSessionSecondsLeft);
+  const align = isLandscape ? 'left' : 'center';
+  return (
+    <>
+      <Text
+        role="heading"
+        variant="heading"
+        size={fitLineFontSize(name, title.width, FONT_SIZE)}
+        maxScale={1}
+        align={align}
+      >
+        {name}
+      </Text>
+      <Text
+        variant="caption"
+        maxScale={1.15}
+        color="textSecondary"
+        align={align}
+        numberOfLines={isLandscape ? 2 : 1}
+        adjustsFontSizeToFit
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
+        {`${progressText} · ${formatDuration(secondsLeft)} left`}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { countVerifiedReps, getHoldSecondsLeft, sumCounts } from '@fitness/programs';
+import type { ReactNode } from 'react';
+import { ProgressRing, Text } from '../../../../components';
+import { useSession } from '../../store/SessionStoreContext';
+import { selectTrackingTone } from '../hudSelectors';
+import { CounterLayout, RING_SIZE, RING_STROKE_WIDTH } from './CounterLayout';
+import { LargeCount } from './LargeCount';
+import { COUNT_COLORS } from './RepCount';
+
+export function HoldCounter({ holdSeconds }: { holdSeconds: number }): ReactNode {
+  const { reps, prescribedCounts } = useSession((state) => state.currentSet);
+  const color = COUNT_COLORS[useSession(selectTrackingTone)];
+  const secondsLeft = useSession(({ phase, currentSet, status }) =>
+    phase === 'setComplete' ? 0 : (getHoldSecondsLeft(currentSet, status) ?? 0),
+  );
+  const ring = (
+    <ProgressRing
+      fraction={1 - secondsLeft / holdSeconds}
+      size={RING_SIZE}
+      strokeWidth={RING_STROKE_WIDTH}
+      color={color}
+    >
+      <Text variant="metric30" maxScale={1}>{`${countVerifiedReps(reps)}/${sumCounts(prescribedCounts)}`}</Text>
+      <Text variant="caption" size={13} maxScale={1} color="textSecondary">{`${holdSeconds} s hold`}</Text>
+    </ProgressRing>
+  );
+  return (
+    <CounterLayout
+      renderHeadline={(box) => (
+        <LargeCount
+          value={secondsLeft}
+          unit="s left"
+          label={`${secondsLeft} seconds left to hold`}
+          color={color}
+          box={box}
+        />
+      )}
+      detail={ring}
+      detailWidth={RING_SIZE}
+    />
+  );
+}
