@@ -4,7 +4,9 @@ import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { Services } from '../../apps/mobile/src/services/Services';
 import { createFakeScreenMetricsProvider } from '../../apps/mobile/test/fakes/fakeScreenMetrics';
 import { createFakeServices, type FakeServices } from '../../apps/mobile/test/fakes/fakeServices';
+import type { ScriptedCamera } from '../../apps/mobile/test/scriptedPose/scriptedCamera';
 import { restoreStorage, saveStorage } from './browserStorage';
+import { scriptedCamera, ScriptedPoseCamera } from './camera/ScriptedPoseCamera';
 import { loadPreviewOptions } from './previewOptions';
 
 const CLOCK_UPDATE_INTERVAL_MS = 16;
@@ -12,6 +14,7 @@ const CLOCK_UPDATE_INTERVAL_MS = 16;
 /** The handle through which end-to-end tests control the fake phone. */
 interface PreviewControls {
   services: FakeServices;
+  camera: ScriptedCamera;
   clockSpeed: number;
 }
 
@@ -36,7 +39,7 @@ export async function createPreviewServices(): Promise<Services> {
   const services = createFakeServices(sqlJs, {
     ...options,
     fetch: (request) => fetch(request),
-    PoseCamera: () => null,
+    PoseCamera: ScriptedPoseCamera,
     ScreenMetricsProvider: createFakeScreenMetricsProvider(options.textScale),
   });
   services.connectivity.setValue(options.isConnected);
@@ -46,7 +49,7 @@ export async function createPreviewServices(): Promise<Services> {
   await restoreStorage(services);
   window.addEventListener('pagehide', () => void saveStorage(services));
 
-  window.preview = { services, clockSpeed: options.clockSpeed };
+  window.preview = { services, camera: scriptedCamera, clockSpeed: options.clockSpeed };
   startClock(window.preview);
   return services;
 }
