@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useAccountState } from '../data/hooks';
+import { useReminderScheduler } from '../features/reminders/useReminderScheduler';
 import { useServices } from '../services/ServicesContext';
 import { useTheme } from '../theme';
 import { useHideSplashScreen } from './useHideSplashScreen';
@@ -13,6 +14,7 @@ export function RootLayout(): ReactNode {
   const accountState = useAccountState();
   const stackOptions = useStackOptions();
   useHideSplashScreen();
+  useReminderScheduler();
 
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;

@@ -1,3 +1,4 @@
 export * from './formatting';
 export * from './isoDate';
+export * from './monthRange';
 export * from './programDate';

@@ -1,4 +1,5 @@
 export * from './assessment';
+export * from './meanQuality';
 export * from './painReport';
 export * from './program';
 export * from './session';

@@ -1,0 +1,1 @@
+export { AssessmentResultScreen as default } from '../../../features/assessments/AssessmentResultScreen';

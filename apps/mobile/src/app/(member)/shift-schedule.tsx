@@ -1,0 +1,1 @@
+export { ShiftScheduleScreen as default } from '../../features/shifts/ShiftScheduleScreen';

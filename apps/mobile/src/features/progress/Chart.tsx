@@ -1,0 +1,52 @@
+import SvgChart, { type SVGVNode } from '@wuba/react-native-echarts/svgChart';
+import type { EChartsOption } from 'echarts';
+import { LineChart, ScatterChart } from 'echarts/charts';
+import { GridComponent } from 'echarts/components';
+import * as echarts from 'echarts/core';
+import { SVGRenderer } from 'echarts/renderers';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type SVGPainter from 'zrender/lib/svg/Painter';
+
+echarts.use([GridComponent, LineChart, ScatterChart, SVGRenderer]);
+
+let renderCount = 0;
+
+/** Lays the chart out with echarts' DOM-free renderer and draws the result with react-native-svg. */
+function renderChart(option: EChartsOption, width: number, height: number): ReactNode {
+  const chart = echarts.init(null, null, { renderer: 'svg', ssr: true, width, height });
+  chart.setOption({ ...option, animation: false });
+  const node = (chart.getZr().painter as unknown as SVGPainter).renderToVNode() as SVGVNode;
+  chart.dispose();
+
+  // SvgChart reads `node` only when it mounts, so each new node needs a new key.
+  renderCount += 1;
+  return <SvgChart key={renderCount} node={node} handleGesture={false} />;
+}
+
+interface ChartProps {
+  /** Must be memoized: a new function lays the chart out again. */
+  createOption: (width: number) => EChartsOption;
+  height: number;
+  /** The chart's content as text, for screen readers. */
+  summary: string;
+}
+
+export function Chart({ createOption, height, summary }: ChartProps): ReactNode {
+  const [width, setWidth] = useState(0);
+  const chart = useMemo(
+    () => width > 0 && renderChart(createOption(width), width, height),
+    [createOption, width, height],
+  );
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      style={{ height }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      {chart}
+    </View>
+  );
+}

@@ -1,0 +1,8 @@
+import { TYPE_STYLES } from '@fitness/design-system';
+import { FONT_FAMILIES, type useTheme } from '../../theme';
+
+export type ChartColors = ReturnType<typeof useTheme>['colors'];
+
+export function getAxisLabelStyle(colors: ChartColors): { color: string; fontFamily: string; fontSize: number } {
+  return { color: colors.textSecondary, fontFamily: FONT_FAMILIES.medium, fontSize: TYPE_STYLES.axis.fontSize };
+}

@@ -1,0 +1,34 @@
+import { expect, it } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createSampleProgram } from '../../../test/data/sampleRecords';
+import { renderSignedInApp } from '../../../test/renderSignedInApp';
+
+const DENIED_TEXT = 'Notifications are off for this app';
+
+async function enableReminders(promptResponse) {
+  const services = await renderSignedInApp('/reminders', { programs: [createSampleProgram()] });
+  services.notifications.permission.promptResponse = promptResponse;
+  await act(async () => fireEvent.press(screen.getByRole('switch', { name: 'Remind me' })));
+  return services;
+}
+
+it('shows the next reminder once reminders are on', async () => {
+  await enableReminders('granted');
+
+  expect(screen.getByText('Next: Thu, Jan 14 at 17:00')).toBeOnTheScreen();
+});
+
+it('explains a denied permission', async () => {
+  await enableReminders('denied');
+
+  expect(screen.getByText(DENIED_TEXT)).toBeOnTheScreen();
+});
+
+it('notices a permission that was granted in the system’s settings', async () => {
+  const services = await enableReminders('denied');
+
+  services.notifications.permission.status = 'granted';
+  await act(async () => services.appLifecycle.setValue(true));
+
+  expect(screen.queryByText(DENIED_TEXT)).toBeNull();
+});

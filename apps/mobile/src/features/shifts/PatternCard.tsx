@@ -1,0 +1,80 @@
+import { RADII, SPACING } from '@fitness/design-system';
+import type { ShiftPattern } from '@fitness/programs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Card, CheckBadge, Pressable, Spacer, Text } from '../../components';
+import { useIsLargeText, useTheme } from '../../theme';
+
+const PREVIEW_DAY_COUNT = 9;
+const RADIO_SIZE = 24;
+
+function PatternPreview({ pattern }: { pattern: ShiftPattern | null }): ReactNode {
+  const { colors } = useTheme();
+
+  function getDayStyle(dayIndex: number): ViewStyle {
+    if (!pattern) return { borderColor: colors.outline, borderStyle: 'dashed' };
+    if (pattern[dayIndex % pattern.length] === 1)
+      return { backgroundColor: colors.accent, borderColor: colors.accentText };
+    return { backgroundColor: colors.divider, borderColor: colors.divider };
+  }
+
+  return (
+    <View style={styles.preview}>
+      {Array.from({ length: PREVIEW_DAY_COUNT }, (_, dayIndex) => (
+        <View key={dayIndex} style={[styles.previewDay, getDayStyle(dayIndex)]} />
+      ))}
+    </View>
+  );
+}
+
+interface PatternCardProps {
+  name: string;
+  description: string;
+  /** Null draws an empty pattern. */
+  pattern: ShiftPattern | null;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function PatternCard({ name, description, pattern, isSelected, onPress }: PatternCardProps): ReactNode {
+  const { colors, isDark } = useTheme();
+  const isLargeText = useIsLargeText();
+  const selectedOutline = [styles.selected, { outlineColor: isDark ? colors.accent : colors.text }];
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.target, { minWidth: isLargeText ? '100%' : '40%' }]}
+    >
+      <Card style={[styles.card, isSelected && selectedOutline]}>
+        <View style={styles.header}>
+          <Text variant="heading" style={styles.name}>
+            {name}
+          </Text>
+          {isSelected ? (
+            <CheckBadge size={RADIO_SIZE} variant="inverse" />
+          ) : (
+            <View style={[styles.radio, { borderColor: colors.outline }]} />
+          )}
+        </View>
+        <Text variant="caption" color="textSecondary">
+          {description}
+        </Text>
+        <Spacer />
+        <PatternPreview pattern={pattern} />
+      </Card>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flexGrow: 1, maxWidth: '100%' },
+  card: { flexGrow: 1, paddingHorizontal: 14, paddingVertical: SPACING.sm },
+  selected: { outlineWidth: 2, outlineStyle: 'solid', outlineOffset: -2 },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.xs },
+  name: { flexShrink: 1 },
+  radio: { width: RADIO_SIZE, height: RADIO_SIZE, borderWidth: 1, borderRadius: RADII.full },
+  preview: { marginTop: SPACING.xs, flexDirection: 'row', gap: 3 },
+  previewDay: { flex: 1, maxWidth: 14, height: 13, borderWidth: 1, borderRadius: 3 },
+});

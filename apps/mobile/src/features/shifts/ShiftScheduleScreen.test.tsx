@@ -1,0 +1,63 @@
+import { expect, it } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { SAMPLE_PROFILE } from '../../../test/data/sampleRecords';
+import { renderSignedInApp } from '../../../test/renderSignedInApp';
+import { getUser } from '../../database/repositories/users';
+
+const SAVED_SCHEDULE = { pattern: [1, 0, 0], anchorDate: '2027-01-14', dayStartHour: 7, flippedDates: [] };
+
+function renderSchedule(shiftSchedule) {
+  return renderSignedInApp('/shift-schedule', { profile: { shiftSchedule } });
+}
+
+function pressControl(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+}
+
+function readSchedule(services) {
+  return getUser(services.databaseFile.openDatabase(), SAMPLE_PROFILE.authUid).profile.shiftSchedule;
+}
+
+it('saves a custom pattern', async () => {
+  const services = await renderSchedule(null);
+
+  pressControl('Custom', 'radio');
+  pressControl('Add a day');
+  pressControl('Day 3, off shift');
+  pressControl('Save schedule');
+
+  expect(readSchedule(services).pattern).toEqual([1, 0, 1, 0]);
+});
+
+it('saves overtime on a future day', async () => {
+  const services = await renderSchedule(SAVED_SCHEDULE);
+
+  pressControl('Friday, January 15, off shift');
+  pressControl('Save schedule');
+
+  expect(readSchedule(services).flippedDates).toEqual(['2027-01-15']);
+});
+
+it('allows no trade on a past day', async () => {
+  await renderSchedule(SAVED_SCHEDULE);
+
+  expect(screen.getByLabelText('Wednesday, January 13, off shift')).toBeDisabled();
+});
+
+it('asks before leaving with unsaved changes', async () => {
+  await renderSchedule(SAVED_SCHEDULE);
+
+  pressControl('48/96', 'radio');
+  pressControl('Back');
+
+  expect(await screen.findByText('Save your changes?')).toBeOnTheScreen();
+});
+
+it('removes the schedule after confirmation', async () => {
+  const services = await renderSchedule(SAVED_SCHEDULE);
+
+  pressControl('I no longer work shifts');
+  pressControl('Remove schedule');
+
+  expect(readSchedule(services)).toBeNull();
+});
