@@ -9,7 +9,7 @@ import {
 import { timeZoneSchema } from './primitives';
 import { profileSchema } from './profile';
 
-const tokenSchema = type('0 < string <= 256');
+const tokenSchema = type(/^[\w-]{1,256}$/).describe('a token');
 
 export const redeemInviteRequestSchema = type({ code: inviteCodeSchema });
 

@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { isStorableText } from './primitives';
 
 // Each rejection has two texts: the server reports `expected`, and a form shows `message` beside its field.
 
@@ -41,7 +42,13 @@ export const emailSchema = type.string
 
 const PASSWORD_LENGTH_RANGE = `${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters`;
 
-export const newPasswordSchema = type.string.narrow((password, context) => {
+const passwordTextSchema = type.string.narrow(
+  (password, context) =>
+    isStorableText(password) ||
+    context.reject({ expected: 'well-formed text without NUL', message: "That password has a character we can't use" }),
+);
+
+export const newPasswordSchema = passwordTextSchema.narrow((password, context) => {
   const characterCount = Array.from(password).length;
   if (characterCount < MIN_PASSWORD_LENGTH) {
     return context.reject({
@@ -59,7 +66,7 @@ export const newPasswordSchema = type.string.narrow((password, context) => {
 });
 
 /** At sign-in, a password of the wrong length is a wrong password and not a malformed request. */
-export const currentPasswordSchema = type.string.narrow(
+export const currentPasswordSchema = passwordTextSchema.narrow(
   (password, context) => password !== '' || context.reject({ expected: 'non-empty', message: 'Enter your password' }),
 );
 

@@ -5,17 +5,25 @@ import { ApiError } from './ApiError';
 
 const MAX_REPORTED_PROBLEMS = 5;
 
+interface Problem {
+  path: readonly PropertyKey[];
+  /** Completes "... must be". It never quotes the input. */
+  expected: string;
+}
+
 /** Runs before the schema, which would recurse through any depth and collect an error for every key. */
-function findStructureProblem(value: unknown, depth = 1): string | null {
+function findStructureProblem(value: unknown, depth = 1): Problem | null {
   if (typeof value !== 'object' || value === null) return null;
-  if (depth > MAX_BODY_DEPTH) return `must be nested at most ${MAX_BODY_DEPTH} levels deep`;
-  const children: unknown[] = Object.values(value);
-  if (!Array.isArray(value) && children.length > MAX_KEYS_PER_OBJECT) {
-    return `must have at most ${MAX_KEYS_PER_OBJECT} keys per object`;
+  if (depth > MAX_BODY_DEPTH) return { path: [], expected: `nested at most ${MAX_BODY_DEPTH} levels deep` };
+  const isArray = Array.isArray(value);
+  // arktype accepts an array as an object whose keys are all optional.
+  if (isArray && depth === 1) return { path: [], expected: 'an object' };
+  if (!isArray && Object.keys(value).length > MAX_KEYS_PER_OBJECT) {
+    return { path: [], expected: `an object with at most ${MAX_KEYS_PER_OBJECT} keys` };
   }
-  for (const child of children) {
+  for (const [key, child] of isArray ? value.entries() : Object.entries(value)) {
     const problem = findStructureProblem(child, depth + 1);
-    if (problem) return problem;
+    if (problem) return { ...problem, path: [key, ...problem.path] };
   }
   return null;
 }
@@ -25,19 +33,22 @@ function listLeafErrors(error: ArkError): ArkError[] {
   return error.hasCode('union') || error.hasCode('intersection') ? error.errors.flatMap(listLeafErrors) : [error];
 }
 
-/** Names the field and its rule. A key that the schema does not declare is input, and is written as `*`. */
-function describeProblem(error: ArkError, declaredKeys: Set<PropertyKey>): string {
+function convertToProblem(error: ArkError): Problem {
   const leafErrors = listLeafErrors(error);
-  const maxPathLength = Math.max(...leafErrors.map(({ path }) => path.length));
-  const deepestError = leafErrors.find(({ path }) => path.length === maxPathLength) ?? error;
-  const segments = Array.from(deepestError.path, (key) => {
-    if (typeof key === 'number') return `[${key}]`;
-    return declaredKeys.has(key) ? `.${String(key)}` : '.*';
-  });
+  const [deepestError = error] = leafErrors.toSorted((first, second) => second.path.length - first.path.length);
   const rules = leafErrors
     .filter(({ propString }) => propString === deepestError.propString)
     .map(({ expected }) => expected);
-  return `${segments.join('')} must be ${[...new Set(rules)].join(error.hasCode('union') ? ' or ' : ' and ')}`;
+  return { path: deepestError.path, expected: [...new Set(rules)].join(error.hasCode('union') ? ' or ' : ' and ') };
+}
+
+/** A key that the schema does not declare is input, and is written as `*`. */
+function formatPath(path: Problem['path'], declaredKeys: Set<PropertyKey>): string {
+  const segments = Array.from(path, (key) => {
+    if (typeof key === 'number') return `[${key}]`;
+    return declaredKeys.has(key) ? `.${String(key)}` : '.*';
+  });
+  return segments.join('');
 }
 
 /** Validates one part of a request, and drops the keys that `schema` does not declare. */
@@ -45,15 +56,19 @@ export const compileValidator: FastifySchemaCompiler<Type> = ({ schema, httpPart
   const validate = schema.onDeepUndeclaredKey('delete');
   const declaredKeys = new Set([...schema.select('required'), ...schema.select('optional')].map(({ key }) => key));
 
+  function createRefusal(problems: Problem[]): { error: ApiError } {
+    const sentences = problems.map(
+      ({ path, expected }) => `${httpPart}${formatPath(path, declaredKeys)} must be ${expected}`,
+    );
+    return { error: new ApiError(400, 'invalidRequest', sentences.join('; ')) };
+  }
+
   return (input: unknown) => {
     const structureProblem = findStructureProblem(input);
-    if (structureProblem) return { error: new ApiError(400, 'invalidRequest', `${httpPart} ${structureProblem}`) };
-
+    if (structureProblem) return createRefusal([structureProblem]);
     const value = validate(input);
-    if (!(value instanceof type.errors)) return { value };
-    const problems = value
-      .slice(0, MAX_REPORTED_PROBLEMS)
-      .map((error) => `${httpPart}${describeProblem(error, declaredKeys)}`);
-    return { error: new ApiError(400, 'invalidRequest', problems.join('; ')) };
+    return value instanceof type.errors
+      ? createRefusal(value.slice(0, MAX_REPORTED_PROBLEMS).map(convertToProblem))
+      : { value };
   };
 };

@@ -34,11 +34,11 @@ async function replaceTemplate(client: Client, templateName: string): Promise<vo
   await client.query(`alter database ${draftName} rename to ${templateName}`);
 }
 
-/** DROP DATABASE WITH (FORCE) is refused while autovacuum is connected, unless the role is a superuser. */
+/** Ends this role's connections to the database, and waits until they have closed. */
 export async function terminateConnections(databaseName: string): Promise<void> {
   await withMaintenanceClient((client) =>
     client.query(
-      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      'select pg_terminate_backend(pid, 10000) from pg_stat_activity where datname = $1 and usename = current_user',
       [databaseName],
     ),
   );
@@ -50,6 +50,7 @@ function describeNewDatabase(): TestDatabase {
     name,
     url: getDatabaseUrl(name),
     async drop() {
+      // DROP DATABASE WITH (FORCE) is refused while autovacuum is connected, unless the role is a superuser.
       await terminateConnections(name);
       await withMaintenanceClient((client) => client.query(`drop database ${name}`));
     },

@@ -9,7 +9,7 @@ import type { Server } from '../../src/http/server';
 import { createRunnerOptions } from '../../src/jobs/jobRunner';
 import type { Mail, Mailer } from '../../src/mail/mailer';
 import { createTestClock, type TestClock } from './testClock';
-import { createTestDatabase } from './testDatabase';
+import { createTestDatabase, type TestDatabase } from './testDatabase';
 
 const POOL_SIZE = 5;
 
@@ -23,6 +23,8 @@ const DEFAULT_CONFIG: ServerConfig = {
 export interface TestServerOptions {
   epochMs?: number;
   config?: Partial<ServerConfig>;
+  /** Replaces the clone of the template. `close` drops it. */
+  testDatabase?: TestDatabase;
   /** Replaces the mailer that captures mail. */
   mailer?: Mailer;
   /** Runs before the server is ready, so it can add plugins and hooks. */
@@ -46,7 +48,7 @@ export interface TestServer extends Dependencies {
 
 /** Starts the real server on a database of its own. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const testDatabase = await createTestDatabase();
+  const testDatabase = options.testDatabase ?? (await createTestDatabase());
   const database = openDatabase(testDatabase.url, POOL_SIZE);
   const capturedMail: Mail[] = [];
   const dependencies = {
