@@ -1,0 +1,16 @@
+import { notifications } from '@mantine/notifications';
+import { Check, TriangleAlert } from 'lucide-react';
+import { TONE_STYLES } from './tone';
+
+const COMMON_OPTIONS = { withBorder: true, closeButtonProps: { 'aria-label': 'Dismiss' } };
+const MESSAGE_STYLE = { color: 'var(--color-text)', fontSize: '1rem', fontWeight: 500 };
+
+export function showSuccessToast(message: string): void {
+  const styles = { icon: TONE_STYLES.accent, description: MESSAGE_STYLE };
+  notifications.show({ ...COMMON_OPTIONS, role: 'status', message, icon: <Check size={18} />, styles });
+}
+
+export function showErrorToast({ message }: { message: string }): void {
+  const styles = { icon: TONE_STYLES.warning, description: MESSAGE_STYLE };
+  notifications.show({ ...COMMON_OPTIONS, message, icon: <TriangleAlert size={16} />, styles, autoClose: false });
+}

@@ -1,0 +1,30 @@
+import { EXPORT_DATASETS, type ExportDataset } from '@fitness/api-contract/staff';
+import { Button, Menu } from '@mantine/core';
+import { Download } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+const DATASET_LABELS: Record<ExportDataset, string> = {
+  sessions: 'Sessions',
+  days: 'Adherence by day',
+  assessments: 'Assessments',
+  painReports: 'Pain reports',
+};
+
+export function ExportMenu({ memberId }: { memberId: string }): ReactNode {
+  return (
+    <Menu width={200}>
+      <Menu.Target>
+        <Button variant="text" leftSection={<Download size={18} />}>
+          Export CSV
+        </Button>
+      </Menu.Target>
+      <Menu.Dropdown>
+        {EXPORT_DATASETS.map((dataset) => (
+          <Menu.Item key={dataset} component="a" href={`/staff/members/${memberId}/export?dataset=${dataset}`} download>
+            {DATASET_LABELS[dataset]}
+          </Menu.Item>
+        ))}
+      </Menu.Dropdown>
+    </Menu>
+  );
+}

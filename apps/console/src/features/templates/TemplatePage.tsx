@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useParams } from 'react-router';
+import { api } from '../../api/api';
+import { PageQueryResult } from '../../components/PageQueryResult';
+import { NotFoundPage } from '../../layout/NotFoundPage';
+import { TemplateBuilder } from './TemplateBuilder';
+
+/** Without a `templateId` parameter, the page builds a new template. */
+export function TemplatePage(): ReactNode {
+  const { templateId } = useParams();
+  const templatesQuery = api.useQuery('get', '/staff/templates');
+
+  return (
+    <PageQueryResult
+      query={templatesQuery}
+      title="Template"
+      subject="the template"
+      parent={{ label: 'Programs', path: '/programs' }}
+    >
+      {(templates) => {
+        const template = templates.find(({ id }) => id === templateId);
+        return templateId && !template ? <NotFoundPage /> : <TemplateBuilder key={templateId} template={template} />;
+      }}
+    </PageQueryResult>
+  );
+}

@@ -1,0 +1,9 @@
+import type { Template } from '@fitness/api-contract/staff';
+import { calculateProgramBudget, roundUpToMinutes } from '@fitness/programs';
+import { formatCount } from '../../formatting/numbers';
+import { toProgramItem } from '../builder/programItems';
+
+export function formatTemplateSize({ items }: Template): string {
+  const { totalSeconds } = calculateProgramBudget(items.map(toProgramItem));
+  return `${formatCount(items.length, 'exercise')} · ${roundUpToMinutes(totalSeconds)} min`;
+}

@@ -1,0 +1,14 @@
+/** Returns a dash for null, which stands for no data. */
+export function formatPercent(fraction: number | null): string {
+  return fraction === null ? '–' : `${Math.round(fraction * 100)}%`;
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+/** Returns the rows on a page, such as "26–42 of 42". */
+export function formatPageRange({ page, pageSize }: { page: number; pageSize: number }, totalCount = 0): string {
+  if (totalCount === 0) return '';
+  return `${(page - 1) * pageSize + 1}–${Math.min(page * pageSize, totalCount)} of ${totalCount}`;
+}
