@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{apps,packages,dev,benchmarks}/**/*.test.ts'],
+    include: ['{apps,packages,dev,benchmarks,e2e}/**/*.test.ts'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

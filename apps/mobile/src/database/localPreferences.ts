@@ -4,13 +4,11 @@ import type { ReminderTimes } from '@fitness/programs';
 export interface LocalPreferences {
   areRemindersEnabled: boolean;
   reminderTimes: ReminderTimes;
-  hasSeenCameraPrimer: boolean;
   lastSeenProgramVersion: number | null;
 }
 
 export const DEFAULT_LOCAL_PREFERENCES: LocalPreferences = {
   areRemindersEnabled: false,
   reminderTimes: { onShift: { hour: 10, minute: 0 }, offShift: { hour: 17, minute: 0 } },
-  hasSeenCameraPrimer: false,
   lastSeenProgramVersion: null,
 };

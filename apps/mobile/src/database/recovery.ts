@@ -2,7 +2,6 @@ import type { IsoDateTime } from '@fitness/programs';
 import { dequal } from 'dequal';
 import type { Database, FileStore } from '../services/storage';
 import {
-  deleteJournalRecord,
   listJournalReferences,
   listJournalSnapshots,
   readJournalRecord,
@@ -10,11 +9,11 @@ import {
   writeJournalRecord,
   writeJournalSnapshot,
 } from './journal';
+import { reportLostRecord } from './lostRecords';
 import type { RecordReference } from './recordTypes';
 import { readMemberSnapshot, restoreMemberSnapshot } from './repositories/memberSnapshots';
 import { hasOutboxItem, listOutboxItems } from './repositories/outbox';
 import { enqueueRecord, findRecord } from './repositories/records';
-import { appendSyncLogEntry } from './repositories/syncLog';
 import { updateSyncProgress } from './repositories/syncProgress';
 import { findUser, listUserIds } from './repositories/users';
 
@@ -47,10 +46,7 @@ function replayRecord(database: Database, files: FileStore, reference: RecordRef
   const { userId, recordId } = reference;
   const taggedRecord = readJournalRecord(files, reference, 'record');
   if (!taggedRecord) {
-    database.transaction((transaction) =>
-      appendSyncLogEntry(transaction, { ...reference, outcome: 'lost', loggedAt: now }),
-    );
-    deleteJournalRecord(files, reference, 'record');
+    database.transaction((transaction) => reportLostRecord(transaction, reference, now));
     return;
   }
   if (hasOutboxItem(database, userId, recordId) && dequal(findRecord(database, reference), taggedRecord)) return;

@@ -1,9 +1,9 @@
 import { getIsoDateTime } from './getIsoDateTime';
 import { deleteJournalRecord, listJournalReferences, readJournalRecord, writeJournalRecord } from './journal';
 import type { MemberStorage } from './LocalStore';
+import { reportLostRecord } from './lostRecords';
 import { createRecordReference, type TaggedRecord } from './recordTypes';
 import { enqueueRecord, findRecord } from './repositories/records';
-import { appendSyncLogEntry } from './repositories/syncLog';
 
 /** The journal is written first: if the transaction never commits, the next launch completes the save from there. */
 export function saveRecord({ userId, store, clock }: MemberStorage, taggedRecord: TaggedRecord): void {
@@ -18,13 +18,13 @@ export function saveAbandonedCheckpoints(storage: MemberStorage): void {
   const { userId, store, clock } = storage;
   for (const reference of listJournalReferences(store.files, 'checkpoint')) {
     if (reference.userId !== userId) continue;
-    const isSaved = store.read((database) => findRecord(database, reference)) !== null;
     const checkpoint = readJournalRecord(store.files, reference, 'checkpoint');
-    if (!isSaved && checkpoint) saveRecord(storage, checkpoint);
-    if (!isSaved && !checkpoint) {
-      const loggedAt = getIsoDateTime(clock);
-      store.write((transaction) => appendSyncLogEntry(transaction, { ...reference, outcome: 'lost', loggedAt }));
+    if (store.read((database) => findRecord(database, reference))) {
+      deleteJournalRecord(store.files, reference, 'checkpoint');
+    } else if (checkpoint) {
+      saveRecord(storage, checkpoint);
+    } else {
+      store.write((transaction) => reportLostRecord(transaction, reference, getIsoDateTime(clock)));
     }
-    deleteJournalRecord(store.files, reference, 'checkpoint');
   }
 }

@@ -1,4 +1,5 @@
 import { getIsoDateTime } from '../database/getIsoDateTime';
+import { deleteLostRecordFiles } from '../database/lostRecords';
 import { updateSyncProgress } from '../database/repositories/syncProgress';
 import { downloadChanges } from './downloadChanges';
 import type { SyncContext } from './SyncContext';
@@ -33,8 +34,10 @@ export async function runSync(context: SyncContext, options: SyncOptions): Promi
   try {
     const error = await runSteps(context, options);
     if (error) return error;
-    const progress = { lastSyncedAt: getIsoDateTime(clock), isDeletionUnconfirmed: false };
-    store.write((transaction) => updateSyncProgress(transaction, userId, progress));
+    store.write((transaction) => {
+      updateSyncProgress(transaction, userId, { lastSyncedAt: getIsoDateTime(clock), isDeletionUnconfirmed: false });
+      deleteLostRecordFiles(transaction, store.files, userId);
+    });
     return null;
   } catch {
     return 'storageError';

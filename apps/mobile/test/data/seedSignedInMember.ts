@@ -1,10 +1,11 @@
-import type { Profile, SyncPage } from '@fitness/api-contract';
+import type { Profile, SignInResponse, SyncPage } from '@fitness/api-contract';
 import type { Assessment, AssessmentTask, PainReport, Session } from '@fitness/programs';
 import { getIsoDateTime } from '../../src/database/getIsoDateTime';
 import { DEFAULT_LOCAL_PREFERENCES, type LocalPreferences } from '../../src/database/localPreferences';
+import type { LocalStore } from '../../src/database/LocalStore';
 import { openLocalStore } from '../../src/database/openLocalStore';
 import { updateSyncProgress } from '../../src/database/repositories/syncProgress';
-import { updateUser } from '../../src/database/repositories/users';
+import { storeServerProfile, updateUser } from '../../src/database/repositories/users';
 import { saveRecord } from '../../src/database/saveRecord';
 import { assessments, painReports, sessions } from '../../src/database/schema';
 import type { Services } from '../../src/services/Services';
@@ -44,6 +45,14 @@ export function createSampleSyncPage(seed: MemberSeed = {}): SyncPage {
   };
 }
 
+/** Leaves the phone as it is after a sign-in, before any sync. */
+export async function storeSignIn(services: Services, { profile, ...tokens }: SignInResponse): Promise<LocalStore> {
+  const store = openLocalStore(services, { onWrite() {}, onRebuild() {} });
+  store.writeMember(profile.authUid, (transaction) => storeServerProfile(transaction, profile));
+  await services.tokenStore.saveCredentials({ userId: profile.authUid, ...tokens });
+  return store;
+}
+
 /** Leaves the phone as it is after a sign-in and one complete sync. Call it before the app opens its data. */
 export async function seedSignedInMember(services: Services, seed: MemberSeed = {}): Promise<void> {
   const { clock } = services;
@@ -51,12 +60,11 @@ export async function seedSignedInMember(services: Services, seed: MemberSeed = 
   const userId = page.profile.authUid;
   const localPreferences = {
     ...DEFAULT_LOCAL_PREFERENCES,
-    hasSeenCameraPrimer: true,
     lastSeenProgramVersion: page.programActivations.at(-1)?.version ?? null,
     ...seed.localPreferences,
   };
 
-  const store = openLocalStore(services, { onWrite() {}, onRebuild() {} });
+  const store = await storeSignIn(services, { profile: page.profile, token: 'token1', refreshToken: 'refreshToken1' });
   store.writeMember(userId, (transaction) => {
     storeSyncPage(transaction, page);
     updateUser(transaction, userId, { localPreferences });
@@ -65,7 +73,6 @@ export async function seedSignedInMember(services: Services, seed: MemberSeed = 
   const storage = { userId, store, clock };
   for (const record of seed.pendingAssessments ?? []) saveRecord(storage, { kind: 'assessment', record });
   for (const record of seed.pendingSessions ?? []) saveRecord(storage, { kind: 'session', record });
-  await services.tokenStore.saveCredentials({ userId, token: 'token1', refreshToken: 'refreshToken1' });
 }
 
 /** Returns every record in the phone's database, in the order in which they were saved. */
