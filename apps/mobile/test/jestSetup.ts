@@ -8,5 +8,10 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => true,
 }));
 
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+
 // React Native defines `self`, and zrender reads it at import.
 Object.assign(globalThis, { self: globalThis });

@@ -1,8 +1,8 @@
 import path from 'node:path';
-import { screen } from '@testing-library/react-native';
+import { expect } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
 import type { Services } from '../src/services/Services';
 import { AppProviders } from '../src/shell/AppProviders';
 
@@ -13,14 +13,10 @@ export async function renderApp({ services, url = '/' }: { services: Services; u
   const createServices = () => Promise.resolve(services);
 
   function Providers({ children }: PropsWithChildren) {
-    return (
-      <AppProviders createServices={createServices}>
-        <View testID="app">{children}</View>
-      </AppProviders>
-    );
+    return <AppProviders createServices={createServices}>{children}</AppProviders>;
   }
 
   const result = renderRouter(ROUTES_DIRECTORY, { initialUrl: url, wrapper: Providers });
-  await screen.findByTestId('app');
+  await waitFor(() => expect(screen.toJSON()).not.toBeNull());
   return result;
 }

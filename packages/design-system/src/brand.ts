@@ -15,6 +15,7 @@ export const LOGO = {
 
 /** The reflective stripe: a horizontal silver gradient centered on lime. */
 export const STRIPE = {
+  highlightColor: '#FFFFFF',
   silverFraction: 0.36,
   silverStops: [
     { offset: 0, color: '#7F888E' },

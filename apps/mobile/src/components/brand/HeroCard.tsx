@@ -9,6 +9,7 @@ interface HeroCardProps extends PropsWithChildren {
   /** Shown below the stripe. */
   footer?: ReactNode;
   stripeHeight?: 12 | 15 | 18;
+  isHighlighted?: boolean;
   style?: StyleProp<ViewStyle>;
   contentStyle?: StyleProp<ViewStyle>;
   footerStyle?: StyleProp<ViewStyle>;
@@ -17,6 +18,7 @@ interface HeroCardProps extends PropsWithChildren {
 export function HeroCard({
   footer,
   stripeHeight = footer ? 15 : 12,
+  isHighlighted,
   style,
   contentStyle,
   footerStyle,
@@ -25,7 +27,7 @@ export function HeroCard({
   return (
     <View style={[styles.card, style]}>
       <HeroSurface style={[styles.content, contentStyle]}>{children}</HeroSurface>
-      <Stripe height={stripeHeight} />
+      <Stripe height={stripeHeight} isHighlighted={isHighlighted} />
       <View style={footer ? [styles.footer, footerStyle] : styles.emptyFooter}>
         <DarkScope>{footer}</DarkScope>
       </View>

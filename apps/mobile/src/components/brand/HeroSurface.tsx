@@ -12,7 +12,7 @@ function Gradient(): ReactNode {
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
-          <RadialGradient id={gradientId} cx={centerX} cy={centerY} r="85%">
+          <RadialGradient id={gradientId} cx={centerX} cy={centerY} r="100%">
             <Stop offset={0} stopColor={centerColor} />
             <Stop offset={1} stopColor={edgeColor} />
           </RadialGradient>

@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   caret: { width: 2, height: 26 },
   dash: { width: 6, height: 2 },
   // iOS delivers no touches to a view with an opacity below 0.01. With a font size of 1, a tap lands after the text.
-  input: { opacity: 0.02, color: 'transparent', fontSize: 1 },
+  input: { opacity: 0.02, color: 'transparent', fontSize: 1, outlineStyle: 'solid', outlineWidth: 0 },
 });

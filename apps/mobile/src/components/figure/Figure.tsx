@@ -1,7 +1,8 @@
 import { buildFigurePaths, FIGURE_PALETTES, type FigurePath, type FigurePose } from '@fitness/design-system';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { computeFloorViewBox, FigureCanvas, FigurePaths } from './FigureCanvas';
+import { FigureCanvas, FigurePaths } from './FigureCanvas';
+import { computeFloorViewBox } from './floorViewBox';
 
 interface Drawing {
   paths: FigurePath[];

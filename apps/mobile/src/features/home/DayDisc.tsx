@@ -25,7 +25,7 @@ function DayGlyph({ day, isToday, size }: DayDiscProps): ReactNode {
     );
   }
   return (
-    <Text variant="metric30" size={size / 2} maxScale={1} color={isToday ? 'text' : 'textSecondary'}>
+    <Text variant="heading" size={size / 2} maxScale={1} color={isToday ? 'text' : 'textSecondary'}>
       {formatDate(day.date, 'day')}
     </Text>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { CheckBadge, ExerciseThumbnail, Pressable, Row, RowGroup, Text } from '../../components';
 import { useIsLargeText, useTheme } from '../../theme';
-import { formatPrescription } from './prescriptionTexts';
+import { formatPrescription, formatShortPrescription } from './prescriptionTexts';
 import type { RoutineItem } from './routineItems';
 
 const MIN_TILE_COUNT = 3;
@@ -16,9 +16,13 @@ interface ExerciseProps {
   onPress: () => void;
 }
 
-function formatStatus({ item, repsVerified, repsPrescribed }: RoutineItem, isUpNext: boolean): string {
+function formatStatus(
+  { item, repsVerified, repsPrescribed }: RoutineItem,
+  isUpNext: boolean,
+  formatItem = formatPrescription,
+): string {
   if (repsVerified > 0) return `${repsVerified} of ${repsPrescribed}`;
-  return isUpNext ? 'Up next' : formatPrescription(item);
+  return isUpNext ? 'Up next' : formatItem(item);
 }
 
 function formatAccessibleLabel(routineItem: RoutineItem, isUpNext: boolean): string {
@@ -54,7 +58,7 @@ function ExerciseTile({ routineItem, isUpNext, onPress, width }: ExerciseProps &
         size={13}
         color={isUpNext ? 'accentText' : 'textSecondary'}
       >
-        {formatStatus(routineItem, isUpNext)}
+        {formatStatus(routineItem, isUpNext, formatShortPrescription)}
       </Text>
       {routineItem.isDone && (
         <View style={[styles.badge, { backgroundColor: colors.background }]}>

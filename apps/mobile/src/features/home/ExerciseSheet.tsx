@@ -1,4 +1,4 @@
-import { SPACING } from '@fitness/design-system';
+import { SPACING, THEME_COLORS } from '@fitness/design-system';
 import { formatFocusAreas } from '@fitness/exercises';
 import type { Program } from '@fitness/programs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -25,7 +25,7 @@ export function ExerciseSheet({ routineItem: { item, exercise }, program, onClos
       description={exercise.instructions}
       footer={<Button label="Close" variant="secondary" onPress={onClose} />}
     >
-      <HeroCard contentStyle={styles.demonstration}>
+      <HeroCard style={styles.card} contentStyle={styles.demonstration}>
         <LoopingFigure movement={exercise} side={item.side === 'each' ? null : item.side} range={item} />
       </HeroCard>
       <View>
@@ -56,5 +56,6 @@ export function ExerciseSheet({ routineItem: { item, exercise }, program, onClos
 }
 
 const styles = StyleSheet.create({
+  card: { backgroundColor: THEME_COLORS.dark.surfaceRaised },
   demonstration: { height: 236, paddingTop: SPACING.sm, paddingBottom: 0 },
 });

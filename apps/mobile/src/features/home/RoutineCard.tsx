@@ -107,5 +107,5 @@ export function RoutineCard({ routine, progress, hasPainAdvice, timeZone }: Rout
 }
 
 const styles = StyleSheet.create({
-  ring: { alignSelf: 'flex-end', marginTop: 14, marginRight: 6 },
+  ring: { alignSelf: 'flex-end', marginTop: 14, marginRight: 14 },
 });

@@ -1,5 +1,6 @@
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@fitness/design-system';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -52,9 +53,9 @@ function SyncedStatus(): ReactNode {
   return (
     <View accessible style={styles.row}>
       <View style={styles.status}>
-        <Icon icon={CloudCheck} size={20} color="textSecondary" isScalable />
+        <Icon icon={lastSync ? CloudCheck : CloudDownload} size={20} color="textSecondary" isScalable />
         <Text size={15} style={styles.label}>
-          Everything is synced
+          {lastSync ? 'Everything is synced' : 'Your history arrives with the next sync'}
         </Text>
       </View>
       {lastSync && (

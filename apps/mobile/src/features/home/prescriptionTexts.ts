@@ -1,17 +1,17 @@
-import { DAYS_PER_WEEK, type ItemSide, type ProgramItem, type ShiftFilter } from '@fitness/programs';
+import { DAYS_PER_WEEK, type ProgramItem, type ShiftFilter } from '@fitness/programs';
 
-const SIDE_LABELS: Record<ItemSide, string> = { left: 'left side', right: 'right side', each: 'each side' };
 const SHIFT_LABELS: Record<ShiftFilter, string> = { onShift: 'on shift', offShift: 'off shift' };
 const WEEKDAY_LABELS_FROM_MONDAY = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
-/** Returns "2 × 8" for reps, or "2 × 30 s" for holds. */
-export function formatVolume({ sets, reps, holdSeconds }: ProgramItem): string {
-  return holdSeconds === null ? `${sets} × ${reps}` : `${sets * reps} × ${holdSeconds} s`;
+/** Returns the form that fits a tile: "2 × 8", "1 × 4 right" or, for holds, "2 × 30 s each". */
+export function formatShortPrescription({ sets, reps, holdSeconds, side }: ProgramItem): string {
+  const volume = holdSeconds === null ? `${sets} × ${reps}` : `${sets * reps} × ${holdSeconds} s`;
+  return side === null ? volume : `${volume} ${side}`;
 }
 
-/** Returns the volume and the side, such as "1 × 6 each side". */
+/** Returns "2 × 8" or "1 × 6 each side". */
 export function formatPrescription(item: ProgramItem): string {
-  return item.side === null ? formatVolume(item) : `${formatVolume(item)} ${SIDE_LABELS[item.side]}`;
+  return item.side === null ? formatShortPrescription(item) : `${formatShortPrescription(item)} side`;
 }
 
 /** Returns the days on which `item` is due, such as "Every day on shift" or "Mon, Wed, Fri". */

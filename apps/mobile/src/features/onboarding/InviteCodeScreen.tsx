@@ -4,13 +4,16 @@ import { router } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Button, CodeInput, Pressable, Screen, Text } from '../../components';
 import { FailureNotice, type FailureKind } from './FailureNotice';
 import { useInviteCodeForm } from './useInviteCodeForm';
 import { WelcomeHero } from './WelcomeHero';
 
 const CODE_FAILURES: readonly FailureKind[] = ['inviteNotFound', 'inviteUsed', 'inviteExpired', 'inviteRevoked'];
+
+// Android keyboards with suggestions duplicate characters when the app rewrites the text that is being composed.
+const CODE_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 function SignInLink(): ReactNode {
   return (
@@ -52,7 +55,7 @@ export function InviteCodeScreen({ initialCode }: { initialCode: string }): Reac
         isInvalid={form.failure !== null && CODE_FAILURES.includes(form.failure)}
         autoCapitalize="characters"
         autoComplete="off"
-        keyboardType="ascii-capable"
+        keyboardType={CODE_KEYBOARD_TYPE}
         returnKeyType="go"
         onChangeText={form.changeCode}
         onSubmitEditing={submitCode}

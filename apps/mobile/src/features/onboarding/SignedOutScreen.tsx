@@ -18,8 +18,8 @@ export function SignedOutScreen({ reason }: { reason: SignOutReason }): ReactNod
   const account = useAccount();
 
   function openSignIn(): void {
-    router.push('/sign-in');
     account.clearSignOutReason();
+    router.push('/sign-in');
   }
 
   return (

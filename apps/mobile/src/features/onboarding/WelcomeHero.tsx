@@ -9,7 +9,7 @@ const MIN_REGULAR_WINDOW_HEIGHT = 780;
 
 const LAYOUTS = {
   regular: { height: 337, fontSize: 54, lineHeight: 50, headlineTop: 32, figure: { width: 216, height: 228 } },
-  compact: { height: 196, fontSize: 40, lineHeight: 38, headlineTop: 10, figure: { width: 152, height: 160 } },
+  compact: { height: 188, fontSize: 38, lineHeight: 36, headlineTop: 8, figure: { width: 152, height: 160 } },
 };
 
 const HERO_POSE = getThumbnailPose(getExercise('splitSquat'));
