@@ -26,6 +26,8 @@ const REJECTION_CUES: Record<RejectionReason, Cue> = {
   kneeBend: { text: 'Straighten your knee', direction: null },
   stanceKneeBend: { text: 'Standing leg straight', direction: null },
   elbowBend: { text: 'Straighten your arm', direction: null },
+  hipHike: { text: 'Not so high', direction: 'down' },
+  shortStride: { text: 'Take a longer step', direction: null },
   armsFalling: { text: 'Keep your arms up', direction: 'up' },
   unevenArms: { text: 'Move both arms evenly', direction: null },
   squatting: { text: 'Bend your knees less', direction: null },

@@ -35,6 +35,8 @@ export const REJECTION_LABELS: Record<RejectionReason, string> = {
   kneeBend: 'Knee bent',
   stanceKneeBend: 'Standing knee bent',
   elbowBend: 'Elbow bent',
+  hipHike: 'Hip hiked',
+  shortStride: 'Stance too short',
   armsFalling: 'Arms fell forward',
   unevenArms: 'Uneven arms',
   squatting: 'Squatted instead',

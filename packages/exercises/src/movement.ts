@@ -16,13 +16,13 @@ export interface Condition {
   measure: Measure;
   min?: number;
   max?: number;
+  /** Whether `min` and `max` bound the change from the member's own start pose. */
+  isRelativeToStart?: boolean;
 }
 
 /** A condition of good form. A rep that violates it at its peak is rejected with `reason`. */
 export interface Compensation extends Condition {
   reason: RejectionReason;
-  /** Whether `min` and `max` bound the change from the member's own start pose. */
-  isRelativeToStart?: boolean;
 }
 
 export interface TrackedAngle {
@@ -42,6 +42,11 @@ export interface Stage {
   startDegrees: number;
   /** An assessment has no target: there this value only scales the start range and the gauge. */
   targetDegrees: number;
+  /**
+   * The fraction of the way to the target by which the start range may shift toward the member's own start pose. Set
+   * where correct reps begin at widely different angles.
+   */
+  startLeeway?: number;
   moveCue: Cue;
   targetCue: Cue;
   /** Evenly spaced poses from the start to the peak, with the right side working. */
@@ -57,7 +62,7 @@ export interface PoseRule {
   /** Set when the arms extend beyond the head, so that distance is judged by the size that the body will reach. */
   isReaching?: boolean;
   /** What distinguishes this movement from others that bend the same joint. Nothing counts while one is violated. */
-  conditions: readonly Condition[];
+  conditions: readonly (Condition | { anyOf: readonly Condition[] })[];
   /** In order of priority. */
   compensations: readonly Compensation[];
 }
@@ -67,7 +72,8 @@ interface MovementFields {
   instructions: string;
   view: View;
   posture: 'standing' | 'seated' | 'floor';
-  placement: { title: string; detail: string };
+  /** `stepCount` is the distance from the phone that `title` names. */
+  placement: { title: string; detail: string; stepCount: number };
   isPerSide: boolean;
   landscapeOk: boolean;
   /** Excludes any hold time. */

@@ -9,6 +9,8 @@ export const REJECTION_REASONS = [
   'kneeBend',
   'stanceKneeBend',
   'elbowBend',
+  'hipHike',
+  'shortStride',
   'armsFalling',
   'unevenArms',
   'squatting',

@@ -4,7 +4,7 @@ import {
   measureHipAngle,
   measureKneeAngle,
   measureShoulderAngle,
-} from '../body/measures';
+} from '../body/jointMeasures';
 import type { TrackedAngle } from '../movement';
 
 export const KNEE_ANGLE: TrackedAngle = {

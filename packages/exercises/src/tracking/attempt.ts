@@ -1,4 +1,5 @@
-import { findPeak, type Sample } from './sample';
+import { findPeak, sumDurationMs, type Sample } from './sample';
+import { MAX_SPIKE_MS } from './spikes';
 
 /** A movement, or a reversal within one, is significant when it covers this fraction of the way to the target. */
 export const MIN_ATTEMPT_PROGRESS = 0.3;
@@ -11,8 +12,8 @@ export interface Attempt {
 }
 
 export interface FinishedAttempt extends Attempt {
-  endMs: number;
-  hasReturned: boolean;
+  /** The first sample after the attempt. It is in the start range unless the return was incomplete. */
+  endSample: Sample;
 }
 
 export interface AttemptUpdate {
@@ -23,32 +24,29 @@ export interface AttemptUpdate {
 /** An attempt finishes when it returns to the start range, or when the next one begins before it has. */
 export function advanceAttempt(attempt: Attempt, sample: Sample): AttemptUpdate {
   if (sample.zone === 'start') {
-    return { attempt: null, finishedAttempt: { ...attempt, endMs: sample.timestampMs, hasReturned: true } };
+    return { attempt: null, finishedAttempt: { ...attempt, endSample: sample } };
   }
 
   const samples = [...attempt.samples, sample];
   const trough = findTrough(attempt.samples);
-  if (!trough || sample.progress - trough.progress < MIN_ATTEMPT_PROGRESS) {
+  const recentSamples = samples.filter(({ timestampMs }) => sample.timestampMs - timestampMs < MAX_SPIKE_MS);
+  if (!trough || recentSamples.some(({ progress }) => progress - trough.progress < MIN_ATTEMPT_PROGRESS)) {
     return { attempt: { ...attempt, samples }, finishedAttempt: null };
   }
 
   const troughIndex = samples.indexOf(trough);
   return {
     attempt: { ...attempt, samples: samples.slice(troughIndex) },
-    finishedAttempt: {
-      ...attempt,
-      samples: samples.slice(0, troughIndex),
-      endMs: trough.timestampMs,
-      hasReturned: false,
-    },
+    finishedAttempt: { ...attempt, samples: samples.slice(0, troughIndex), endSample: trough },
   };
 }
 
 /** Returns the sample nearest the start since the peak, or null until the return is significant. */
 function findTrough(samples: readonly Sample[]): Sample | null {
   const peak = findPeak(samples);
-  const trough = samples
-    .slice(samples.indexOf(peak))
-    .reduce((lowest, sample) => (sample.progress < lowest.progress ? sample : lowest));
-  return trough.zone === 'between' && peak.progress - trough.progress >= MIN_ATTEMPT_PROGRESS ? trough : null;
+  const returnSamples = samples.slice(samples.indexOf(peak)).filter(({ zone }) => zone === 'between');
+  if (sumDurationMs(returnSamples) < MAX_SPIKE_MS) return null;
+
+  const trough = returnSamples.reduce((lowest, sample) => (sample.progress < lowest.progress ? sample : lowest));
+  return peak.progress - trough.progress >= MIN_ATTEMPT_PROGRESS ? trough : null;
 }

@@ -1,28 +1,33 @@
 import type { Body } from '../body/body';
 import type { Measure } from '../body/measures';
-import type { Compensation, Condition } from '../movement';
+import type { Condition, PoseRule } from '../movement';
 import type { RejectionReason } from '../rejectionReasons';
 import { calculateMedian } from '../statistics';
-
-export function isWithinBounds({ min = -Infinity, max = Infinity }: Condition, value: number): boolean {
-  return value >= min && value <= max;
-}
 
 /** Returns the median of `measure` over `bodies`, or null when there are none. */
 export function measureMedian(measure: Measure, bodies: readonly Body[]): number | null {
   return calculateMedian(bodies.map(measure));
 }
 
-/** Returns the reason of the first compensation that `bodies` show. Relative ones need at least one of `startBodies`. */
+export function hasRequiredPose(rule: PoseRule, body: Body, startBodies: readonly Body[]): boolean {
+  const isMet = (condition: Condition): boolean => isConditionMet(condition, [body], startBodies);
+  return rule.conditions.every((condition) => ('anyOf' in condition ? condition.anyOf.some(isMet) : isMet(condition)));
+}
+
+/** Returns the reason of the first compensation that `bodies` show. */
 export function findCompensation(
-  compensations: readonly Compensation[],
+  rule: PoseRule,
   bodies: readonly Body[],
   startBodies: readonly Body[],
 ): RejectionReason | null {
-  const isViolated = (compensation: Compensation): boolean => {
-    const value = measureMedian(compensation.measure, bodies);
-    const origin = compensation.isRelativeToStart ? measureMedian(compensation.measure, startBodies) : 0;
-    return value !== null && origin !== null && !isWithinBounds(compensation, value - origin);
-  };
-  return compensations.find(isViolated)?.reason ?? null;
+  return rule.compensations.find((condition) => !isConditionMet(condition, bodies, startBodies))?.reason ?? null;
+}
+
+/** A condition relative to the start pose is met while `startBodies` is empty. */
+function isConditionMet(condition: Condition, bodies: readonly Body[], startBodies: readonly Body[]): boolean {
+  const { measure, min = -Infinity, max = Infinity, isRelativeToStart } = condition;
+  const value = measureMedian(measure, bodies);
+  const origin = isRelativeToStart ? measureMedian(measure, startBodies) : 0;
+  if (value === null || origin === null) return true;
+  return value - origin >= min && value - origin <= max;
 }

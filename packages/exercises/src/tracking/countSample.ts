@@ -1,13 +1,15 @@
 import { advanceAttempt } from './attempt';
 import { advanceHold, createHeldRep, EMPTY_HOLD } from './hold';
 import { judgeAttempt } from './judgeAttempt';
+import { hasRelocated } from './locomotion';
 import { sumDurationMs, type Sample } from './sample';
-import { hasRelocated } from './spikes';
 import { getHold, type Tracker, type TrackerUpdate } from './tracker';
 
 const START_POSE_WINDOW_MS = 1000;
 /** A member who stays outside the start range for this long is resting, not repeating. */
 const MAX_ATTEMPT_MS = 20_000;
+/** An angle relative to the start pose stays offset when the member shifts, so that pose is measured again sooner. */
+const MAX_RELATIVE_ATTEMPT_MS = 8000;
 
 /** Advances the rep state machine by one sample. Nothing counts while a position hint is shown. */
 export function countSample(tracker: Tracker, sample: Sample): TrackerUpdate {
@@ -38,7 +40,8 @@ function countMovingRep(tracker: Tracker, sample: Sample): TrackerUpdate {
   }
 
   const startBody = startSamples.at(-1)?.body ?? sample.body;
-  if (hasRelocated(startBody, sample.body) || sumDurationMs(tracker.attempt.samples) > MAX_ATTEMPT_MS) {
+  const maxAttemptMs = movement.stages[0].angle.isRelativeToStart ? MAX_RELATIVE_ATTEMPT_MS : MAX_ATTEMPT_MS;
+  if (hasRelocated(startBody, sample.body) || sumDurationMs(tracker.attempt.samples) > maxAttemptMs) {
     return { tracker: { ...tracker, attempt: null, startSamples: [] }, rep: null };
   }
 

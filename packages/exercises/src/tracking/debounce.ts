@@ -1,5 +1,5 @@
 const RAISE_DELAY_MS = 500;
-const CLEAR_DELAY_MS = 300;
+const CLEAR_DELAY_MS = 200;
 
 /** A fault, or null for none, that changes only after the change has persisted, so that its text does not flicker. */
 export interface DebouncedFault<Fault> {

@@ -2,8 +2,9 @@
 export const MAX_FRAME_INTERVAL_MS = 170;
 const INTERVAL_COUNT = 5;
 
+/** `intervalMs` is 0 for the first frame, which has no interval. */
 export function appendInterval(intervalsMs: readonly number[], intervalMs: number): number[] {
-  return [...intervalsMs, intervalMs].slice(-INTERVAL_COUNT);
+  return intervalMs === 0 ? [] : [...intervalsMs, intervalMs].slice(-INTERVAL_COUNT);
 }
 
 /** A majority of the recent intervals must be long, so that one dropped frame does not pause counting. */

@@ -26,12 +26,14 @@ export const EMPTY_HOLD: Hold = {
 /** Adds the time of `sample` if it is in the target range with good form. Leaving the range keeps the time held. */
 export function advanceHold(movement: Movement, hold: Hold, sample: Sample, startSamples: readonly Sample[]): Hold {
   const formFault = findFormFault(movement, sample, startSamples);
-  const isHeld = sample.zone === 'target' && sample.isVisible && sample.isInPosition && formFault === null;
+  const form = debounceFault(hold.form, formFault, sample.timestampMs);
+  const hasGoodForm = formFault === null && form.fault === null;
+  const isHeld = sample.zone === 'target' && sample.isVisible && sample.isInPosition && hasGoodForm;
   return {
     heldMs: hold.heldMs + (isHeld ? sample.intervalMs : 0),
     startMs: hold.startMs ?? (isHeld ? sample.timestampMs - sample.intervalMs : null),
     qualityTally: addToQualityTally(hold.qualityTally, sample),
-    form: debounceFault(hold.form, formFault, sample.timestampMs),
+    form,
   };
 }
 
@@ -50,5 +52,5 @@ export function createHeldRep(movement: Movement, hold: Hold, sample: Sample): R
 function findFormFault(movement: Movement, sample: Sample, startSamples: readonly Sample[]): RejectionReason | null {
   if (sample.zone === 'start') return null;
   if (isPastLimit(sample)) return 'rangeExceeded';
-  return findCompensation(movement.rule.compensations, [sample.body], listBodies(startSamples));
+  return findCompensation(movement.rule, [sample.body], listBodies(startSamples));
 }

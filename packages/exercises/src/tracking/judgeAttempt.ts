@@ -6,6 +6,7 @@ import { MIN_ATTEMPT_PROGRESS, type FinishedAttempt } from './attempt';
 import { findCompensation, measureMedian } from './conditions';
 import { MAX_FRAME_INTERVAL_MS } from './frameRate';
 import { calculateGaugeFraction } from './gauge';
+import { hasStepped } from './locomotion';
 import { addToQualityTally, calculateQuality, EMPTY_QUALITY_TALLY } from './quality';
 import type { Rep } from './rep';
 import { findPeak, listBodies, sumDurationMs, type Sample } from './sample';
@@ -19,7 +20,8 @@ export function judgeAttempt(
   attempt: FinishedAttempt,
   startSamples: readonly Sample[],
 ): Rep | null {
-  const { samples, endMs } = attempt;
+  const { samples, endSample } = attempt;
+  const [firstSample = endSample] = samples;
   const peak = findPeak(samples);
   const isSignificant = peak.progress >= MIN_ATTEMPT_PROGRESS && sumDurationMs(samples) >= MAX_SPIKE_MS;
   const isOtherMovement = sumDurationMs(samples.filter((sample) => !sample.isInPosition)) >= MAX_SPIKE_MS;
@@ -27,8 +29,8 @@ export function judgeAttempt(
 
   const fields = {
     stageIndex: peak.stageIndex,
-    startMs: endMs - sumDurationMs(samples),
-    endMs,
+    startMs: firstSample.timestampMs,
+    endMs: endSample.timestampMs,
     peakGaugeFraction: calculateGaugeFraction(movement, peak),
   };
   const reason = findRejectionReason(movement, attempt, startSamples);
@@ -38,8 +40,9 @@ export function judgeAttempt(
   }
 
   // The frames that a slow phone missed could have shown the target or the return.
-  const hasFrameGap = samples.some(({ intervalMs }) => intervalMs > MAX_FRAME_INTERVAL_MS);
-  return hasFrameGap ? null : { ...fields, isVerified: false, reason };
+  const hasFrameGap = [...samples, endSample].some(({ intervalMs }) => intervalMs > MAX_FRAME_INTERVAL_MS);
+  if (hasFrameGap || hasStepped(firstSample.body, endSample.body)) return null;
+  return { ...fields, isVerified: false, reason };
 }
 
 export function sumTargetPhaseMs(samples: readonly Sample[]): number {
@@ -60,9 +63,9 @@ function findRejectionReason(
   const hasTarget = movement.kind === 'exercise';
   if (hasTarget && sumTargetPhaseMs(samples) === 0) return 'tooShallow';
 
-  const compensation = findCompensation(movement.rule.compensations, listBodies(peakSamples), listBodies(startSamples));
+  const compensation = findCompensation(movement.rule, listBodies(peakSamples), listBodies(startSamples));
   if (compensation) return compensation;
-  if (!attempt.hasReturned) return 'incompleteReturn';
+  if (attempt.endSample.zone !== 'start') return 'incompleteReturn';
   return hasTarget && isTooFast(attempt) ? 'tooFast' : null;
 }
 

@@ -1,9 +1,10 @@
-import { findNearSide, type View } from '../body/body';
+import { findNearSide, type Body, type View } from '../body/body';
 import { calculateBoxSize, calculateReach, calculateStandingHeight } from '../body/bodySize';
 import { calculateDistance } from '../body/geometry';
 import { isJointVisible, MIN_VISIBILITY, type Skeleton } from '../body/skeleton';
 import type { Movement } from '../movement';
-import { isWithinBounds } from './conditions';
+import { hasRequiredPose } from './conditions';
+import { isStationary } from './locomotion';
 import type { Observation } from './observation';
 
 export const BODY_SIZE_RANGE = { min: 0.55, max: 0.9 } as const;
@@ -31,6 +32,7 @@ export interface PositionContext {
   isInStartRange: boolean;
   /** Whether the member may be outside the start range: during an attempt or a hold. */
   isUnderway: boolean;
+  startBodies: readonly Body[];
 }
 
 /** Returns the fraction of the frame by which the member's distance is judged. */
@@ -50,7 +52,7 @@ export function calculateBodySize(movement: Movement, { skeleton, body }: Observ
 export function checkPosition(
   movement: Movement,
   observation: Observation,
-  { isCounting, isInStartRange, isUnderway }: PositionContext,
+  { isCounting, isInStartRange, isUnderway, startBodies }: PositionContext,
 ): PositionHint | null {
   const { skeleton, body, requiredJoints } = observation;
   if (!requiredJoints.every(({ isInFrame }) => isInFrame)) return 'stepBack';
@@ -60,9 +62,10 @@ export function checkPosition(
   if (distanceHint === 'stepBack') return distanceHint;
   if (!hasView(skeleton, movement.view, isCounting)) return movement.view === 'side' ? 'turnSideways' : 'faceCamera';
 
-  const hasPose = movement.rule.conditions.every((condition) => isWithinBounds(condition, condition.measure(body)));
-  if (!hasPose || !(isInStartRange || isUnderway)) return 'getIntoPosition';
+  const hasPose = (isInStartRange || isUnderway) && hasRequiredPose(movement.rule, body, startBodies);
+  if (!hasPose) return 'getIntoPosition';
   if (distanceHint) return distanceHint;
+  if (!isCounting && !isStationary(startBodies[0] ?? body, body)) return 'getIntoPosition';
 
   if (requiredJoints.every(isJointVisible)) return null;
   return movement.view === 'side' && body.side !== findNearSide(skeleton) ? 'turnAround' : 'stepIntoView';
@@ -77,7 +80,7 @@ function checkDistance(movement: Movement, observation: Observation, isCounting:
   return bodySize < BODY_SIZE_RANGE.min - margin ? 'stepCloser' : null;
 }
 
-function hasView({ left, right, torsoLength }: Skeleton, view: View, isCounting: boolean): boolean {
+export function hasView({ left, right, torsoLength }: Skeleton, view: View, isCounting: boolean): boolean {
   const shoulderWidth = calculateDistance(left.shoulder, right.shoulder) / torsoLength;
   const margin = isCounting ? VIEW_WIDTH_MARGIN : 0;
   return view === 'side'

@@ -34,19 +34,29 @@ export function readAngle(
   movement: Movement,
   personalRange: PersonalRange | null,
   body: Body,
-  startSamples: readonly Sample[],
+  startBodies: readonly Body[],
 ): Reading {
   const readings = movement.stages.map((stage, stageIndex) => {
-    const range = resolveAngleRange(movement, stage, personalRange);
-    return { stageIndex, range, progress: calculateProgress(range, measureStage(stage, body, startSamples)) };
+    const degrees = measureStage(stage, body, startBodies);
+    const range = adaptStart(stage, resolveAngleRange(movement, stage, personalRange), [...startBodies, body]);
+    return { stageIndex, range, progress: calculateProgress(range, degrees) };
   });
   return findPeak(readings);
 }
 
-function measureStage({ angle }: Stage, body: Body, startSamples: readonly Sample[]): number {
+function measureStage({ angle }: Stage, body: Body, startBodies: readonly Body[]): number {
   const degrees = angle.measure(body);
   if (!angle.isRelativeToStart) return degrees;
-  return degrees - (measureMedian(angle.measure, listBodies(startSamples)) ?? degrees);
+  return degrees - (measureMedian(angle.measure, startBodies) ?? degrees);
+}
+
+/** Shifts the start angle to one tolerance past the member's own, within the stage's `startLeeway`. */
+function adaptStart({ angle, startLeeway = 0 }: Stage, range: AngleRange, bodies: readonly Body[]): AngleRange {
+  if (startLeeway === 0) return range;
+
+  const ownStartProgress = Math.min(...bodies.map((body) => calculateProgress(range, angle.measure(body))));
+  const shift = Math.min(Math.max(ownStartProgress + calculateTolerance(range), 0), startLeeway);
+  return { ...range, startDegrees: range.startDegrees + shift * (range.targetDegrees - range.startDegrees) };
 }
 
 /** Ranges are one-sided. Each is entered within one tolerance of its angle and left beyond two (hysteresis). */

@@ -5,14 +5,13 @@ import { getRejectionCue, HOLD_CUE } from '../cues';
 import { getOppositeSide, type Side } from '../identifiers';
 import { getStage, type Cue, type TrackedAngle } from '../movement';
 import type { RejectionReason } from '../rejectionReasons';
+import { getPositionChecks, type PositionChecks } from './checklist';
 import { calculateGaugeFraction } from './gauge';
 import { MIN_PHASE_MS, sumTargetPhaseMs } from './judgeAttempt';
 import { calculateBodySize, type PositionHint } from './positionCheck';
 import { findPeak } from './sample';
 import { getHold, type Tracker } from './tracker';
 
-export type CheckState = 'passed' | 'failed' | 'pending';
-export type PositionChecks = Record<'view' | 'distance' | 'startPose', CheckState>;
 export type RepPhase = 'start' | 'moving' | 'target' | 'returning';
 
 /** What the session screen shows for the latest frame. */
@@ -37,19 +36,6 @@ export interface TrackerStatus {
   holdMs: number;
 }
 
-const PASSED_CHECKS: PositionChecks = { view: 'passed', distance: 'passed', startPose: 'passed' };
-
-const CHECKS_BY_HINT: Record<PositionHint, PositionChecks> = {
-  lowFrameRate: { view: 'pending', distance: 'pending', startPose: 'pending' },
-  stepIntoView: { view: 'pending', distance: 'pending', startPose: 'pending' },
-  stepBack: { view: 'pending', distance: 'failed', startPose: 'pending' },
-  turnSideways: { view: 'failed', distance: 'pending', startPose: 'pending' },
-  faceCamera: { view: 'failed', distance: 'pending', startPose: 'pending' },
-  turnAround: { view: 'failed', distance: 'passed', startPose: 'pending' },
-  stepCloser: { view: 'passed', distance: 'failed', startPose: 'passed' },
-  getIntoPosition: { view: 'passed', distance: 'pending', startPose: 'failed' },
-};
-
 export function getTrackerStatus(tracker: Tracker, promptedStageIndex = 0): TrackerStatus {
   const { movement, observation } = tracker;
   const hint = tracker.position.fault;
@@ -61,7 +47,7 @@ export function getTrackerStatus(tracker: Tracker, promptedStageIndex = 0): Trac
   const workingSide = observation?.body.side ?? tracker.side ?? 'right';
   return {
     hint,
-    checks: hint ? CHECKS_BY_HINT[hint] : PASSED_CHECKS,
+    checks: getPositionChecks(movement, observation, hint),
     bodySize: observation ? calculateBodySize(movement, observation) : 0,
     isInFrame: observation !== null,
     phase,

@@ -5,7 +5,7 @@ import { debounceFault } from './debounce';
 import { appendInterval, isFrameRateLow } from './frameRate';
 import { observeFrame, type Observation } from './observation';
 import { checkPosition, type PositionHint } from './positionCheck';
-import { findZone, readAngle, type Sample, type Zone } from './sample';
+import { findZone, listBodies, readAngle, type Sample, type Zone } from './sample';
 import { hasJumped, MAX_SPIKE_MS } from './spikes';
 import { interruptTracker, type Tracker, type TrackerUpdate } from './tracker';
 
@@ -43,12 +43,14 @@ function isSpike(previous: Observation | null, current: Observation | null, inte
 
 function trackObservation(tracker: Tracker, observation: Observation, timestampMs: number): TrackerUpdate {
   const { body, requiredJoints } = observation;
-  const reading = readAngle(tracker.movement, tracker.range, body, tracker.startSamples);
+  const startBodies = listBodies(tracker.startSamples);
+  const reading = readAngle(tracker.movement, tracker.range, body, startBodies);
   const zone = findZone(reading, tracker.sample?.zone ?? 'between');
   const positionHint = checkPosition(tracker.movement, observation, {
     isCounting: tracker.position.fault === null,
     isInStartRange: zone === 'start',
     isUnderway: isUnderway(tracker, zone),
+    startBodies,
   });
   const sample: Sample = {
     ...reading,

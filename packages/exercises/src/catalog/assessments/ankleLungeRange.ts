@@ -1,4 +1,4 @@
-import { measureShinTilt } from '../../body/measures';
+import { measureShinTilt } from '../../body/tiltMeasures';
 import { defineAssessmentType } from '../define';
 import { ankleRock } from '../exercises/ankleRock';
 import { PLACEMENTS } from '../placements';

@@ -1,7 +1,7 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureHipFlexion, measureKneeAngle } from '../../body/measures';
+import { measureHipFlexion, measureKneeAngle } from '../../body/jointMeasures';
 import { HIP_ANGLE } from '../angles';
-import { BOTH_FEET_DOWN, FEET_SIDE_BY_SIDE, ON_FEET } from '../conditions';
+import { FEET_SIDE_BY_SIDE, ON_FEET, THIGHS_TOGETHER } from '../conditions';
 import { defineAssessmentType } from '../define';
 import { PLACEMENTS } from '../placements';
 import { STANDING_SIDE_ON } from '../poses';
@@ -37,7 +37,7 @@ export const forwardBendRange = defineAssessmentType({
   ],
   rule: {
     orientation: 'upright',
-    conditions: [ON_FEET, FEET_SIDE_BY_SIDE, BOTH_FEET_DOWN],
+    conditions: [ON_FEET, FEET_SIDE_BY_SIDE, THIGHS_TOGETHER],
     compensations: [{ reason: 'kneeBend', measure: measureKneeAngle, min: 145 }],
   },
 });

@@ -1,4 +1,4 @@
-import { measureHipFlexion, measureKneeFlexion } from '../../body/measures';
+import { measureHipFlexion, measureKneeFlexion } from '../../body/jointMeasures';
 import { defineAssessmentType } from '../define';
 import { overheadSquat } from '../exercises/overheadSquat';
 import { PLACEMENTS } from '../placements';

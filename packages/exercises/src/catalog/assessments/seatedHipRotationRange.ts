@@ -1,10 +1,7 @@
 import type { FigurePose } from '@fitness/design-system';
-import {
-  measureExternalRotation,
-  measureHipHeight,
-  measureInternalRotation,
-  measureTrunkTilt,
-} from '../../body/measures';
+import { measureHipHeight } from '../../body/distanceMeasures';
+import { measureExternalRotation, measureInternalRotation } from '../../body/jointMeasures';
+import { measureTrunkTilt } from '../../body/tiltMeasures';
 import { TRUNK_UPRIGHT } from '../conditions';
 import { defineAssessmentType } from '../define';
 import { PLACEMENTS } from '../placements';

@@ -1,4 +1,4 @@
-import { measureShoulderAngle } from '../../body/measures';
+import { measureShoulderAngle } from '../../body/jointMeasures';
 import { defineAssessmentType } from '../define';
 import { shoulderFlexion } from '../exercises/shoulderFlexion';
 import { PLACEMENTS } from '../placements';

@@ -1,4 +1,4 @@
-import { measureHipFlexion } from '../../body/measures';
+import { measureHipFlexion } from '../../body/jointMeasures';
 import { defineAssessmentType } from '../define';
 import { straightLegRaise } from '../exercises/straightLegRaise';
 import { PLACEMENTS } from '../placements';

@@ -1,5 +1,6 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureAnkleAngle, measureHeelLift } from '../../body/measures';
+import { measureAnkleAngle } from '../../body/jointMeasures';
+import { measureFootSlope } from '../../body/tiltMeasures';
 import { TRUNK_UPRIGHT, WORKING_FOOT_IN_FRONT } from '../conditions';
 import { defineExercise } from '../define';
 import { PLACEMENTS } from '../placements';
@@ -42,8 +43,8 @@ export const ankleRock = defineExercise({
   ],
   rule: {
     orientation: 'upright',
-    extraJoints: ['heel'],
+
     conditions: [TRUNK_UPRIGHT, WORKING_FOOT_IN_FRONT],
-    compensations: [{ reason: 'heelLift', measure: measureHeelLift, max: 15, isRelativeToStart: true }],
+    compensations: [{ reason: 'heelLift', measure: measureFootSlope, max: 20, isRelativeToStart: true }],
   },
 });

@@ -1,5 +1,7 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureKneeAngle, measureTrunkTilt } from '../../body/measures';
+import { measureHipAngle, measureKneeAngle } from '../../body/jointMeasures';
+import { applyToOtherSide } from '../../body/measures';
+import { measureTrunkTilt } from '../../body/tiltMeasures';
 import { HIP_ANGLE } from '../angles';
 import { defineExercise } from '../define';
 import { PLACEMENTS } from '../placements';
@@ -43,6 +45,9 @@ export const birdDog = defineExercise({
     orientation: 'prone',
     isReaching: true,
     conditions: [{ measure: measureTrunkTilt, min: 55, max: 125 }],
-    compensations: [{ reason: 'kneeBend', measure: measureKneeAngle, min: 130 }],
+    compensations: [
+      { reason: 'bothLegsMoving', measure: applyToOtherSide(measureHipAngle), max: 140 },
+      { reason: 'kneeBend', measure: measureKneeAngle, min: 130 },
+    ],
   },
 });

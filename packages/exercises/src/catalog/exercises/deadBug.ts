@@ -1,5 +1,6 @@
 import type { FigurePose } from '@fitness/design-system';
-import { applyToOtherSide, measureHipAngle } from '../../body/measures';
+import { measureHipAngle } from '../../body/jointMeasures';
+import { applyToOtherSide } from '../../body/measures';
 import { HIP_ANGLE } from '../angles';
 import { LYING_ON_BACK } from '../conditions';
 import { defineExercise } from '../define';

@@ -1,22 +1,24 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureBodyTilt, measureHipSag, measureKneeAngle } from '../../body/measures';
+import { measureBodyLineAngle, measureKneeAngle } from '../../body/jointMeasures';
+import { measureBodyTilt } from '../../body/tiltMeasures';
 import { HOLD_CUE } from '../../cues';
 import { BODY_LINE_ANGLE } from '../angles';
+import { PROPPED_ON_ARM } from '../conditions';
 import { defineExercise } from '../define';
 import { PLACEMENTS } from '../placements';
 
 // prettier-ignore
 const START_POSE: FigurePose = {
-  view: { azimuth: 10, elevation: 5 }, anchorJoint: 'rightElbow', spine: 78, neck: 92,
-  rightArm: [[14, 4], 90, 90], leftArm: [[14, -4], 90, 90],
-  rightLeg: [-32, -110, 10], leftLeg: [-32, -110, 10],
+  view: { azimuth: 10, elevation: 5 }, anchorJoint: 'rightElbow', spine: 118, neck: 120,
+  rightArm: [[10, 4], 90, 90], leftArm: [[10, -4], 90, 90],
+  rightLeg: [-85, -108, 28], leftLeg: [-85, -108, 28],
 };
 
 // prettier-ignore
 const PEAK_POSE: FigurePose = {
-  ...START_POSE, spine: 93, neck: 96,
+  ...START_POSE, spine: 92, neck: 96,
   rightArm: [[0, 4], 90, 90], leftArm: [[0, -4], 90, 90],
-  rightLeg: [-84, -84, 10], leftLeg: [-84, -84, 10],
+  rightLeg: [-82, -83, 28], leftLeg: [-82, -83, 28],
 };
 
 export const frontPlank = defineExercise({
@@ -37,19 +39,19 @@ export const frontPlank = defineExercise({
       name: 'Hold',
       angle: BODY_LINE_ANGLE,
       startDegrees: 150,
-      targetDegrees: 165,
-      moveCue: { text: 'Make a straight line', direction: null },
+      targetDegrees: 175,
+      moveCue: { text: 'Lift your hips', direction: 'up' },
       targetCue: HOLD_CUE,
       keyframes: [START_POSE, PEAK_POSE],
     },
   ],
   rule: {
     orientation: 'prone',
-    conditions: [{ measure: measureBodyTilt, min: 55, max: 110 }],
+    conditions: [{ measure: measureBodyTilt, min: 60, max: 100 }, PROPPED_ON_ARM],
     compensations: [
-      { reason: 'kneesDown', measure: measureKneeAngle, min: 150 },
-      { reason: 'hipSag', measure: measureHipSag, max: 10 },
-      { reason: 'hipPike', measure: measureHipSag, min: -25 },
+      { reason: 'kneesDown', measure: measureKneeAngle, min: 155 },
+      { reason: 'hipSag', measure: measureBodyLineAngle, min: 170 },
+      { reason: 'hipPike', measure: measureBodyLineAngle, max: 205 },
     ],
   },
 });

@@ -1,5 +1,6 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureBodyTilt, measureHipSag, measureKneeAngle } from '../../body/measures';
+import { measureHipAngle, measureKneeAngle } from '../../body/jointMeasures';
+import { measureBodyTilt } from '../../body/tiltMeasures';
 import { ELBOW_ANGLE } from '../angles';
 import { defineExercise } from '../define';
 
@@ -31,7 +32,11 @@ export const inclinePushUp = defineExercise({
     'Hands on a bench or counter, body in a straight line. Lower your chest toward the edge, then press away.',
   view: 'side',
   posture: 'floor',
-  placement: { title: 'Set up about two steps back, side-on', detail: 'Prop your phone on its side, on a chair.' },
+  placement: {
+    title: 'Set up about two steps back, side-on',
+    stepCount: 2,
+    detail: 'Prop your phone on its side, on a chair.',
+  },
   isPerSide: false,
   landscapeOk: true,
   estSecondsPerRep: 3,
@@ -53,9 +58,9 @@ export const inclinePushUp = defineExercise({
     orientation: 'prone',
     conditions: [{ measure: measureBodyTilt, min: 20, max: 90 }],
     compensations: [
-      { reason: 'hipSag', measure: measureHipSag, max: 30 },
-      { reason: 'hipPike', measure: measureHipSag, min: -35 },
-      { reason: 'kneeBend', measure: measureKneeAngle, min: 150 },
+      { reason: 'hipSag', measure: measureHipAngle, max: 210 },
+      { reason: 'hipPike', measure: measureHipAngle, min: 145 },
+      { reason: 'kneeBend', measure: measureKneeAngle, min: 145 },
     ],
   },
 });

@@ -1,12 +1,9 @@
 import type { FigurePose } from '@fitness/design-system';
-import {
-  applyToOtherSide,
-  measureFootElevation,
-  measureHipHeight,
-  measureKneeElevation,
-  measureTrunkTilt,
-} from '../../body/measures';
-import type { Cue } from '../../movement';
+import { measureFootElevation, measureHipHeight, measureKneeElevation } from '../../body/distanceMeasures';
+import { measureExternalRotation } from '../../body/jointMeasures';
+import { applyToOtherSide } from '../../body/measures';
+import { measureTrunkTilt } from '../../body/tiltMeasures';
+import type { Condition, Cue } from '../../movement';
 import { defineExercise } from '../define';
 
 // prettier-ignore
@@ -26,6 +23,17 @@ const LIFT_POSES = {
 
 const FRONT_LIFT = { name: 'Lift angle', joints: ['hip', 'knee', 'ankle'], isRelativeToStart: true } as const;
 const REAR_LIFT = { ...FRONT_LIFT, isOnOtherSide: true };
+
+const FRONT_SHIN_ACROSS: Condition = { measure: measureExternalRotation, min: 30 };
+
+/** Both knees rise in a hip switch, which is not a lift. */
+const ONE_KNEE_DOWN = {
+  anyOf: [
+    { measure: measureKneeElevation, max: 12, isRelativeToStart: true },
+    { measure: applyToOtherSide(measureKneeElevation), max: 12, isRelativeToStart: true },
+  ],
+};
+
 const LOWER_CUE: Cue = { text: 'Good. Lower slowly', direction: 'down' };
 
 /** The working side is the front leg. */
@@ -38,6 +46,7 @@ export const ninety90 = defineExercise({
   posture: 'seated',
   placement: {
     title: 'Sit two steps back, facing the phone',
+    stepCount: 2,
     detail: 'Prop your phone at chair height, not on the floor.',
   },
   isPerSide: true,
@@ -89,6 +98,8 @@ export const ninety90 = defineExercise({
     conditions: [
       { measure: measureTrunkTilt, min: -35, max: 35 },
       { measure: measureHipHeight, max: 0.5 },
+      FRONT_SHIN_ACROSS,
+      ONE_KNEE_DOWN,
     ],
     compensations: [{ reason: 'trunkLean', measure: measureTrunkTilt, min: -15, max: 15, isRelativeToStart: true }],
   },

@@ -1,7 +1,7 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureArmDrop, measureTrunkTilt } from '../../body/measures';
+import { measureArmDrop, measureThighPitch, measureTrunkToShinAngle } from '../../body/tiltMeasures';
 import { KNEE_ANGLE } from '../angles';
-import { BOTH_FEET_DOWN, FEET_SIDE_BY_SIDE, ON_FEET } from '../conditions';
+import { FEET_SIDE_BY_SIDE, ON_FEET, THIGHS_TOGETHER } from '../conditions';
 import { defineExercise } from '../define';
 import { PLACEMENTS } from '../placements';
 import { STANDING_SIDE_ON } from '../poses';
@@ -38,7 +38,8 @@ export const overheadSquat = defineExercise({
       name: 'Squat',
       angle: KNEE_ANGLE,
       startDegrees: 165,
-      targetDegrees: 85,
+      targetDegrees: 80,
+      startLeeway: 0.25,
       moveCue: { text: 'Arms up, sit down', direction: 'down' },
       targetCue: { text: 'Good. Stand tall', direction: 'up' },
       keyframes: [START_POSE, PEAK_POSE],
@@ -48,10 +49,11 @@ export const overheadSquat = defineExercise({
     orientation: 'upright',
     extraJoints: ['elbow'],
     isReaching: true,
-    conditions: [ON_FEET, FEET_SIDE_BY_SIDE, BOTH_FEET_DOWN],
+    conditions: [ON_FEET, FEET_SIDE_BY_SIDE, THIGHS_TOGETHER],
     compensations: [
-      { reason: 'armsFalling', measure: measureArmDrop, max: 60 },
-      { reason: 'trunkLean', measure: measureTrunkTilt, max: 55, isRelativeToStart: true },
+      { reason: 'tooShallow', measure: measureThighPitch, min: 70 },
+      { reason: 'trunkLean', measure: measureTrunkToShinAngle, max: 25 },
+      { reason: 'armsFalling', measure: measureArmDrop, max: 70 },
     ],
   },
 });

@@ -1,5 +1,6 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureBodyTilt, measureHipSag } from '../../body/measures';
+import { measureHipAngle, measureKneeAngle } from '../../body/jointMeasures';
+import { measureBodyTilt } from '../../body/tiltMeasures';
 import { ELBOW_ANGLE } from '../angles';
 import { defineExercise } from '../define';
 import { PLACEMENTS } from '../placements';
@@ -43,8 +44,9 @@ export const pushUp = defineExercise({
     {
       name: 'Push-up',
       angle: ELBOW_ANGLE,
-      startDegrees: 150,
-      targetDegrees: 90,
+      startDegrees: 155,
+      targetDegrees: 95,
+      startLeeway: 0.3,
       moveCue: { text: 'Lower your chest', direction: 'down' },
       targetCue: { text: 'Good. Press up', direction: 'up' },
       keyframes: [START_POSE, MIDDLE_POSE, PEAK_POSE],
@@ -54,8 +56,9 @@ export const pushUp = defineExercise({
     orientation: 'prone',
     conditions: [{ measure: measureBodyTilt, min: 50, max: 120 }],
     compensations: [
-      { reason: 'hipSag', measure: measureHipSag, max: 25 },
-      { reason: 'hipPike', measure: measureHipSag, min: -35 },
+      { reason: 'kneesDown', measure: measureKneeAngle, min: 130 },
+      { reason: 'hipSag', measure: measureHipAngle, max: 205 },
+      { reason: 'hipPike', measure: measureHipAngle, min: 140 },
     ],
   },
 });

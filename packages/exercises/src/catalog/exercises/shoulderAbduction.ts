@@ -1,7 +1,8 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureElbowAngle, measureTrunkTilt } from '../../body/measures';
+import { measureElbowAngle } from '../../body/jointMeasures';
+import { measureShoulderTilt, measureTrunkTilt } from '../../body/tiltMeasures';
 import { SHOULDER_ANGLE } from '../angles';
-import { TRUNK_UPRIGHT } from '../conditions';
+import { ARM_ACROSS_VIEW, TRUNK_UPRIGHT } from '../conditions';
 import { defineExercise } from '../define';
 import { PLACEMENTS } from '../placements';
 import { STANDING_FACING } from '../poses';
@@ -31,6 +32,7 @@ export const shoulderAbduction = defineExercise({
       angle: SHOULDER_ANGLE,
       startDegrees: 30,
       targetDegrees: 130,
+      startLeeway: 0.1,
       moveCue: { text: 'Reach out and up', direction: 'up' },
       targetCue: { text: 'Good. Lower slowly', direction: 'down' },
       keyframes: [STANDING_FACING, PEAK_POSE],
@@ -39,10 +41,11 @@ export const shoulderAbduction = defineExercise({
   rule: {
     orientation: 'upright',
     isReaching: true,
-    conditions: [TRUNK_UPRIGHT],
+    conditions: [TRUNK_UPRIGHT, ARM_ACROSS_VIEW],
     compensations: [
       { reason: 'trunkLean', measure: measureTrunkTilt, min: -15, max: 10, isRelativeToStart: true },
-      { reason: 'elbowBend', measure: measureElbowAngle, min: 130 },
+      { reason: 'trunkLean', measure: measureShoulderTilt, min: -5, isRelativeToStart: true },
+      { reason: 'elbowBend', measure: measureElbowAngle, min: 120 },
     ],
   },
 });

@@ -1,7 +1,8 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureElbowAngle, measureTrunkTilt } from '../../body/measures';
+import { measureElbowAngle } from '../../body/jointMeasures';
+import { measureTrunkTilt } from '../../body/tiltMeasures';
 import { SHOULDER_ANGLE } from '../angles';
-import { TRUNK_UPRIGHT } from '../conditions';
+import { ARM_ACROSS_VIEW, TRUNK_UPRIGHT } from '../conditions';
 import { defineExercise } from '../define';
 import { PLACEMENTS } from '../placements';
 import { STANDING_SIDE_ON } from '../poses';
@@ -39,7 +40,7 @@ export const shoulderFlexion = defineExercise({
   rule: {
     orientation: 'upright',
     isReaching: true,
-    conditions: [TRUNK_UPRIGHT],
+    conditions: [TRUNK_UPRIGHT, ARM_ACROSS_VIEW],
     compensations: [
       { reason: 'trunkLean', measure: measureTrunkTilt, min: -15, max: 15, isRelativeToStart: true },
       { reason: 'elbowBend', measure: measureElbowAngle, min: 130 },

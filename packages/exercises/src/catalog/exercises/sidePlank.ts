@@ -1,7 +1,9 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureBodyTilt, measureHipSag } from '../../body/measures';
+import { measureBodyLineAngle } from '../../body/jointMeasures';
+import { measureBodyTilt } from '../../body/tiltMeasures';
 import { HOLD_CUE } from '../../cues';
 import { BODY_LINE_ANGLE } from '../angles';
+import { PROPPED_ON_ARM } from '../conditions';
 import { defineExercise } from '../define';
 import { PLACEMENTS } from '../placements';
 
@@ -38,8 +40,8 @@ export const sidePlank = defineExercise({
     {
       name: 'Hold',
       angle: BODY_LINE_ANGLE,
-      startDegrees: 145,
-      targetDegrees: 165,
+      startDegrees: 150,
+      targetDegrees: 175,
       moveCue: { text: 'Lift your hips', direction: 'up' },
       targetCue: HOLD_CUE,
       keyframes: [START_POSE, PEAK_POSE],
@@ -47,7 +49,10 @@ export const sidePlank = defineExercise({
   ],
   rule: {
     orientation: 'sideLying',
-    conditions: [{ measure: measureBodyTilt, min: 50, max: 85 }],
-    compensations: [{ reason: 'hipSag', measure: measureHipSag, max: 20 }],
+    conditions: [{ measure: measureBodyTilt, min: 50, max: 90 }, PROPPED_ON_ARM],
+    compensations: [
+      { reason: 'hipSag', measure: measureBodyLineAngle, min: 170 },
+      { reason: 'hipPike', measure: measureBodyLineAngle, max: 210 },
+    ],
   },
 });

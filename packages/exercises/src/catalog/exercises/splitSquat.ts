@@ -1,5 +1,8 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureShinTilt, measureTrunkTilt } from '../../body/measures';
+import { measureKneeOverToe, measureStride } from '../../body/distanceMeasures';
+import { measureKneeAngle, measureKneeAsymmetry } from '../../body/jointMeasures';
+import { applyToOtherSide } from '../../body/measures';
+import { measureBodyTilt, measureTrunkTilt } from '../../body/tiltMeasures';
 import { KNEE_ANGLE } from '../angles';
 import { ON_FEET, WORKING_FOOT_IN_FRONT } from '../conditions';
 import { defineExercise } from '../define';
@@ -33,8 +36,9 @@ export const splitSquat = defineExercise({
     {
       name: 'Split squat',
       angle: { ...KNEE_ANGLE, name: 'Front knee angle' },
-      startDegrees: 150,
-      targetDegrees: 105,
+      startDegrees: 160,
+      targetDegrees: 115,
+      startLeeway: 0.7,
       moveCue: { text: 'Lower straight down', direction: 'down' },
       targetCue: { text: 'Good. Push back up', direction: 'up' },
       keyframes: [START_POSE, MIDDLE_POSE, PEAK_POSE],
@@ -45,7 +49,11 @@ export const splitSquat = defineExercise({
     conditions: [ON_FEET, WORKING_FOOT_IN_FRONT],
     compensations: [
       { reason: 'trunkLean', measure: measureTrunkTilt, max: 25, isRelativeToStart: true },
-      { reason: 'kneeForward', measure: measureShinTilt, max: 35 },
+      { reason: 'kneeForward', measure: measureKneeOverToe, max: 0.2 },
+      { reason: 'trunkLean', measure: measureBodyTilt, max: 0 },
+      { reason: 'shortStride', measure: measureStride, min: 0.8 },
+      { reason: 'kneeForward', measure: measureKneeAsymmetry, max: 35 },
+      { reason: 'tooShallow', measure: applyToOtherSide(measureKneeAngle), max: 115 },
     ],
   },
 });

@@ -1,7 +1,7 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureShinTilt, measureTrunkTilt } from '../../body/measures';
+import { measureFootSlope, measureShinTilt, measureTrunkTilt } from '../../body/tiltMeasures';
 import { KNEE_ANGLE } from '../angles';
-import { BOTH_FEET_DOWN, FEET_SIDE_BY_SIDE, ON_FEET } from '../conditions';
+import { FEET_SIDE_BY_SIDE, ON_FEET, THIGHS_TOGETHER } from '../conditions';
 import { defineExercise } from '../define';
 import { PLACEMENTS } from '../placements';
 import { STANDING_SIDE_ON } from '../poses';
@@ -32,6 +32,7 @@ export const squat = defineExercise({
       angle: KNEE_ANGLE,
       startDegrees: 165,
       targetDegrees: 100,
+      startLeeway: 0.25,
       moveCue: { text: 'Sit back and down', direction: 'down' },
       targetCue: { text: 'Good. Stand tall', direction: 'up' },
       keyframes: [STANDING_SIDE_ON, PEAK_POSE],
@@ -39,10 +40,11 @@ export const squat = defineExercise({
   ],
   rule: {
     orientation: 'upright',
-    conditions: [ON_FEET, FEET_SIDE_BY_SIDE, BOTH_FEET_DOWN],
+    conditions: [ON_FEET, FEET_SIDE_BY_SIDE, THIGHS_TOGETHER],
     compensations: [
-      { reason: 'trunkLean', measure: measureTrunkTilt, max: 55, isRelativeToStart: true },
+      { reason: 'trunkLean', measure: measureTrunkTilt, max: 50, isRelativeToStart: true },
       { reason: 'kneeForward', measure: measureShinTilt, max: 45, isRelativeToStart: true },
+      { reason: 'heelLift', measure: measureFootSlope, max: 25, isRelativeToStart: true },
     ],
   },
 });

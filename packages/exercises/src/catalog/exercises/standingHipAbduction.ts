@@ -1,5 +1,6 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureHipAbduction, measureKneeAngle, measureTrunkTilt } from '../../body/measures';
+import { measureHipAbduction, measureKneeAngle } from '../../body/jointMeasures';
+import { measureLegPitch, measureShoulderTilt, measureTrunkTilt } from '../../body/tiltMeasures';
 import { TRUNK_UPRIGHT } from '../conditions';
 import { defineExercise } from '../define';
 import { PLACEMENTS } from '../placements';
@@ -45,8 +46,10 @@ export const standingHipAbduction = defineExercise({
     orientation: 'upright',
     conditions: [TRUNK_UPRIGHT],
     compensations: [
-      { reason: 'trunkLean', measure: measureTrunkTilt, min: -20, max: 20, isRelativeToStart: true },
-      { reason: 'kneeBend', measure: measureKneeAngle, min: 150 },
+      { reason: 'trunkLean', measure: measureTrunkTilt, min: -25, max: 15 },
+      { reason: 'trunkLean', measure: measureShoulderTilt, max: 15, isRelativeToStart: true },
+      { reason: 'hipHike', measure: measureLegPitch, max: 70, isRelativeToStart: true },
+      { reason: 'kneeBend', measure: measureKneeAngle, min: 140 },
     ],
   },
 });

@@ -1,5 +1,7 @@
 import type { FigurePose } from '@fitness/design-system';
-import { applyToOtherSide, measureKneeAngle, measureTrunkTilt } from '../../body/measures';
+import { measureKneeAngle } from '../../body/jointMeasures';
+import { applyToOtherSide } from '../../body/measures';
+import { measureThighPitch, measureTrunkTilt } from '../../body/tiltMeasures';
 import { HIP_ANGLE } from '../angles';
 import { TRUNK_UPRIGHT } from '../conditions';
 import { defineExercise } from '../define';
@@ -12,7 +14,7 @@ const START_POSE: FigurePose = { ...STANDING_SIDE_ON, anchorJoint: 'leftAnkle' }
 const PEAK_POSE: FigurePose = {
   ...START_POSE,
   rightArm: [[-35, 8], [40, 4], 45], leftArm: [[35, -8], [125, -4], 130],
-  rightLeg: [[92, 3], 0, [88, 6]],
+  rightLeg: [[92, 3], 0, [92, 6]],
 };
 
 export const standingMarch = defineExercise({
@@ -44,7 +46,8 @@ export const standingMarch = defineExercise({
     conditions: [TRUNK_UPRIGHT],
     compensations: [
       { reason: 'stanceKneeBend', measure: applyToOtherSide(measureKneeAngle), min: -20, isRelativeToStart: true },
-      { reason: 'trunkLean', measure: measureTrunkTilt, min: -15, max: 10, isRelativeToStart: true },
+      { reason: 'trunkLean', measure: measureTrunkTilt, min: -10, max: 10, isRelativeToStart: true },
+      { reason: 'tooShallow', measure: measureThighPitch, min: 70 },
     ],
   },
 });

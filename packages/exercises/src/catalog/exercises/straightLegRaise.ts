@@ -1,5 +1,5 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureRaisedKneeAngle } from '../../body/measures';
+import { measureRaisedKneeAngle } from '../../body/jointMeasures';
 import { HIP_ANGLE } from '../angles';
 import { LYING_ON_BACK } from '../conditions';
 import { defineExercise } from '../define';

@@ -1,8 +1,8 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureTrunkTilt } from '../../body/measures';
+import { measureTrunkTilt } from '../../body/tiltMeasures';
 import { HOLD_CUE } from '../../cues';
 import { KNEE_ANGLE } from '../angles';
-import { BOTH_FEET_DOWN, FEET_SIDE_BY_SIDE, ON_FEET } from '../conditions';
+import { FEET_SIDE_BY_SIDE, ON_FEET, THIGHS_TOGETHER } from '../conditions';
 import { defineExercise } from '../define';
 import { PLACEMENTS } from '../placements';
 import { STANDING_SIDE_ON } from '../poses';
@@ -53,7 +53,7 @@ export const wallSit = defineExercise({
   ],
   rule: {
     orientation: 'upright',
-    conditions: [ON_FEET, FEET_SIDE_BY_SIDE, BOTH_FEET_DOWN],
+    conditions: [ON_FEET, FEET_SIDE_BY_SIDE, THIGHS_TOGETHER],
     compensations: [{ reason: 'backOffWall', measure: measureTrunkTilt, max: 20 }],
   },
 });

@@ -1,5 +1,5 @@
 import type { FigurePose } from '@fitness/design-system';
-import { measureArmAsymmetry } from '../../body/measures';
+import { measureArmAsymmetry } from '../../body/jointMeasures';
 import { SHOULDER_ANGLE } from '../angles';
 import { TRUNK_UPRIGHT } from '../conditions';
 import { defineExercise } from '../define';
