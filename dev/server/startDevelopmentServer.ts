@@ -8,15 +8,19 @@ import { createDatabaseIfMissing } from '../postgres/createDatabase';
 import { getDatabaseName, getDevelopmentDatabaseUrl } from '../postgres/databaseUrl';
 import { DEMO_CODES } from '../seed/demoInvites';
 import { DEMO_MEMBER } from '../seed/demoMember';
+import { DEMO_STAFF } from '../seed/rosterSeed';
+import { DEMO_STAFF } from '../seed/rosterSeed';
 import { seedDatabase } from '../seed/seedDatabase';
 import { allowCrossOrigin } from './allowCrossOrigin';
 import { startMailSink } from './mailSink';
+
+type TableRow = [label: string, value: string];
 
 function printMail({ to, subject, text }: Mail): void {
   console.log(`\nMail to ${to}: ${subject}\n\n${text}\n`);
 }
 
-function printTable(rows: [label: string, value: string][]): void {
+function printTable(rows: TableRow[]): void {
   console.log(`\n${rows.map(([label, value]) => `  ${label.padEnd(26)}${value}`).join('\n')}\n`);
 }
 
@@ -45,5 +49,7 @@ printTable([
   ['Invite code', `${demoCode} (a three-minute program, due every day)`],
   ['Other invite codes', `${DEMO_CODES.withoutProgram} (no program), ${DEMO_CODES.expired}, ${DEMO_CODES.revoked}`],
   ['Member with history', `${DEMO_MEMBER.email} / ${DEMO_MEMBER.password}`],
+  ...DEMO_STAFF.map(({ role, email, password }): TableRow => [`Console, as ${role}`, `${email} / ${password}`]),
+  ...DEMO_STAFF.map(({ role, email, password }): [string, string] => [`Console, as ${role}`, `${email} / ${password}`]),
   ['Emailed codes', 'Each mail is printed here.'],
 ]);
