@@ -132,18 +132,20 @@ describe('a PostgreSQL outage', () => {
     expect(await sendRequest(context, 'POST /sessions', request)).toMatchObject({ statusCode: 201 });
   });
 
-  it('ends without a restart of the job runner', async () => {
-    const { email } = await createSignedInMember(context);
-    const jobRunner = startJobRunner(context, context.server.log);
+  it('only delays the job that it interrupts', async () => {
+    const log = { error: vi.fn(), warn: vi.fn(), debug: vi.fn(), trace: vi.fn() };
+    const sendMail = vi.fn(context.mailer.sendMail).mockImplementationOnce(startOutage);
+    await enqueueMail(context.database, { to: 'interrupted@example.org', subject: 'Subject', text: 'Text' });
+    const jobRunner = startJobRunner({ ...context, mailer: { sendMail } }, log);
     onTestFinished(() => jobRunner.stop());
-    await enqueueMail(context.database, { to: email, subject: 'Before the outage', text: 'Text' });
-    await vi.waitUntil(() => listMailTo(email).length === 1, WAIT_OPTIONS);
+    await vi.waitFor(
+      () => expect(log.error).toHaveBeenCalledWith(expect.stringContaining('Failed to complete')),
+      WAIT_OPTIONS,
+    );
 
-    await startOutage();
     await endOutage();
-    await requestReset(email);
 
-    await expect.poll(() => listMailTo(email).at(-1).subject, WAIT_OPTIONS).toBe('Your password reset code');
+    await expect.poll(() => listMailTo('interrupted@example.org'), WAIT_OPTIONS).toHaveLength(1);
   });
 });
 
