@@ -3,8 +3,6 @@ import { MIN_VISIBILITY, type SideJoints, type Skeleton } from './skeleton';
 
 /** The length of an arm with its hand, relative to the leg from hip to ankle. */
 const ARM_TO_LEG_RATIO = 0.7;
-/** The height of the eyes above the shoulders plus that of the ankle above the sole, in torso lengths. */
-const HEAD_AND_FOOT_TORSO_LENGTHS = 0.5;
 
 /** Returns the bounding box of the confident landmarks, as fractions of the frame. */
 export function calculateBoxSize(skeleton: Skeleton): { width: number; height: number } {
@@ -15,9 +13,9 @@ export function calculateBoxSize(skeleton: Skeleton): { width: number; height: n
   };
 }
 
-/** Returns the height in pixels that the body has when standing, whatever its current pose. */
-export function calculateStandingHeight(joints: SideJoints, torsoLength: number): number {
-  return calculateLegLength(joints) + torsoLength * (1 + HEAD_AND_FOOT_TORSO_LENGTHS);
+/** Returns the height in pixels that the body would gain by standing straight. */
+export function calculateCrouchDepth(joints: SideJoints, torsoLength: number): number {
+  return Math.max(0, calculateLegLength(joints) + torsoLength - (joints.shoulder.y - joints.ankle.y));
 }
 
 /** Returns the length in pixels that the body has with an arm overhead, whatever its current pose. */

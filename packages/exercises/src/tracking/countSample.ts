@@ -18,7 +18,10 @@ export function countSample(tracker: Tracker, sample: Sample): TrackerUpdate {
 }
 
 function countRep(tracker: Tracker, sample: Sample): TrackerUpdate {
-  if (tracker.position.fault !== null) return { tracker: { ...tracker, attempt: null }, rep: null };
+  const hint = tracker.position.fault;
+  // An attempt with a hidden joint continues, so that it ends as `lowVisibility` and the member learns why.
+  const isOccludedAttempt = tracker.attempt !== null && (hint === 'stepIntoView' || hint === 'turnAround');
+  if (hint !== null && !isOccludedAttempt) return { tracker: { ...tracker, attempt: null }, rep: null };
   if (tracker.requiredHoldMs !== null) return countHeldRep(tracker, sample, tracker.requiredHoldMs);
   return countMovingRep(tracker, sample);
 }

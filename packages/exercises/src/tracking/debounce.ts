@@ -1,5 +1,4 @@
 const RAISE_DELAY_MS = 500;
-const CLEAR_DELAY_MS = 200;
 
 /** A fault, or null for none, that changes only after the change has persisted, so that its text does not flicker. */
 export interface DebouncedFault<Fault> {
@@ -11,11 +10,12 @@ export function debounceFault<Fault>(
   state: DebouncedFault<Fault>,
   observedFault: Fault | null,
   timestampMs: number,
+  clearDelayMs: number,
 ): DebouncedFault<Fault> {
   if (observedFault === state.fault) return { fault: observedFault, pending: null };
 
   const isClearing = observedFault === null;
   const pending = state.pending?.isClearing === isClearing ? state.pending : { isClearing, sinceMs: timestampMs };
-  const delayMs = isClearing ? CLEAR_DELAY_MS : RAISE_DELAY_MS;
+  const delayMs = isClearing ? clearDelayMs : RAISE_DELAY_MS;
   return timestampMs - pending.sinceMs >= delayMs ? { fault: observedFault, pending: null } : { ...state, pending };
 }

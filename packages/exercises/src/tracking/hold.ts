@@ -8,6 +8,9 @@ import { addToQualityTally, calculateQuality, EMPTY_QUALITY_TALLY, type QualityT
 import type { Rep } from './rep';
 import { listBodies, type Sample } from './sample';
 
+/** Passing through good form on the way from one fault to another does not restart the timer. */
+const FORM_CLEAR_DELAY_MS = 500;
+
 /** Progress toward one held rep of one stage. */
 export interface Hold {
   heldMs: number;
@@ -26,7 +29,7 @@ export const EMPTY_HOLD: Hold = {
 /** Adds the time of `sample` if it is in the target range with good form. Leaving the range keeps the time held. */
 export function advanceHold(movement: Movement, hold: Hold, sample: Sample, startSamples: readonly Sample[]): Hold {
   const formFault = findFormFault(movement, sample, startSamples);
-  const form = debounceFault(hold.form, formFault, sample.timestampMs);
+  const form = debounceFault(hold.form, formFault, sample.timestampMs, FORM_CLEAR_DELAY_MS);
   const hasGoodForm = formFault === null && form.fault === null;
   const isHeld = sample.zone === 'target' && sample.isVisible && sample.isInPosition && hasGoodForm;
   return {

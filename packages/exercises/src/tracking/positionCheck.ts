@@ -1,5 +1,5 @@
 import { findNearSide, type Body, type View } from '../body/body';
-import { calculateBoxSize, calculateReach, calculateStandingHeight } from '../body/bodySize';
+import { calculateBoxSize, calculateCrouchDepth, calculateReach } from '../body/bodySize';
 import { calculateDistance } from '../body/geometry';
 import { isJointVisible, MIN_VISIBILITY, type Skeleton } from '../body/skeleton';
 import type { Movement } from '../movement';
@@ -41,9 +41,6 @@ export function calculateBodySize(movement: Movement, { skeleton, body }: Observ
   if (movement.rule.isReaching) {
     return calculateReach(body.working, body.torsoLength) / (isStanding ? skeleton.frameHeight : skeleton.frameWidth);
   }
-  if (isStanding && movement.kind === 'exercise' && movement.isHold) {
-    return calculateStandingHeight(body.working, body.torsoLength) / skeleton.frameHeight;
-  }
   const { width, height } = calculateBoxSize(skeleton);
   return isStanding ? height : Math.max(width, height);
 }
@@ -57,7 +54,7 @@ export function checkPosition(
   const { skeleton, body, requiredJoints } = observation;
   if (!requiredJoints.every(({ isInFrame }) => isInFrame)) return 'stepBack';
 
-  // A squat halves the body's height, so distance is not judged during the movement.
+  // The body's size changes during a movement, so distance is judged only before it.
   const distanceHint = isInStartRange || !isCounting ? checkDistance(movement, observation, isCounting) : null;
   if (distanceHint === 'stepBack') return distanceHint;
   if (!hasView(skeleton, movement.view, isCounting)) return movement.view === 'side' ? 'turnSideways' : 'faceCamera';
@@ -72,12 +69,17 @@ export function checkPosition(
 }
 
 function checkDistance(movement: Movement, observation: Observation, isCounting: boolean): PositionHint | null {
-  const { nose } = observation.skeleton;
+  const { nose, frameHeight } = observation.skeleton;
   const isHeadCropped = nose.visibility >= MIN_VISIBILITY && !nose.isInFrame;
   const bodySize = calculateBodySize(movement, observation);
   const margin = isCounting ? BODY_SIZE_MARGIN : 0;
   if (isHeadCropped || bodySize > BODY_SIZE_RANGE.max + margin) return 'stepBack';
-  return bodySize < BODY_SIZE_RANGE.min - margin ? 'stepCloser' : null;
+
+  // A wide stance or a wall sit lowers the bounding box although the member is no further away.
+  const { working, torsoLength } = observation.body;
+  const isBoxHeight = movement.posture === 'standing' && !movement.rule.isReaching;
+  const crouchSize = isBoxHeight ? calculateCrouchDepth(working, torsoLength) / frameHeight : 0;
+  return bodySize + crouchSize < BODY_SIZE_RANGE.min - margin ? 'stepCloser' : null;
 }
 
 export function hasView({ left, right, torsoLength }: Skeleton, view: View, isCounting: boolean): boolean {

@@ -11,6 +11,8 @@ import { interruptTracker, type Tracker, type TrackerUpdate } from './tracker';
 
 /** A longer gap between frames means that the camera was off. */
 const MAX_FRAME_GAP_MS = 2000;
+/** Shorter than the start phase, so that counting can resume between two reps. */
+const HINT_CLEAR_DELAY_MS = 200;
 
 export function updateTracker(previous: Tracker, frame: PoseFrame): TrackerUpdate {
   const { timestampMs } = frame;
@@ -47,7 +49,7 @@ function trackObservation(tracker: Tracker, observation: Observation, timestampM
   const reading = readAngle(tracker.movement, tracker.range, body, startBodies);
   const zone = findZone(reading, tracker.sample?.zone ?? 'between');
   const positionHint = checkPosition(tracker.movement, observation, {
-    isCounting: tracker.position.fault === null,
+    isCounting: tracker.position.fault === null || tracker.attempt !== null,
     isInStartRange: zone === 'start',
     isUnderway: isUnderway(tracker, zone),
     startBodies,
@@ -69,9 +71,9 @@ function trackObservation(tracker: Tracker, observation: Observation, timestampM
 function isUnderway({ requiredHoldMs, position, attempt, startPhaseMs }: Tracker, zone: Zone): boolean {
   const isCounting = position.fault === null;
   if (requiredHoldMs !== null) return isCounting || zone === 'target';
-  return isCounting && (attempt !== null || startPhaseMs > 0);
+  return attempt !== null || (isCounting && startPhaseMs > 0);
 }
 
 function applyHint(tracker: Tracker, hint: PositionHint | null, timestampMs: number): Tracker {
-  return { ...tracker, position: debounceFault(tracker.position, hint, timestampMs) };
+  return { ...tracker, position: debounceFault(tracker.position, hint, timestampMs, HINT_CLEAR_DELAY_MS) };
 }

@@ -1,6 +1,6 @@
 import type { FigurePose } from '@fitness/design-system';
 import { measureFootElevation, measureHipHeight, measureKneeElevation } from '../../body/distanceMeasures';
-import { measureExternalRotation } from '../../body/jointMeasures';
+import { measureInternalRotation } from '../../body/jointMeasures';
 import { applyToOtherSide } from '../../body/measures';
 import { measureTrunkTilt } from '../../body/tiltMeasures';
 import type { Condition, Cue } from '../../movement';
@@ -24,7 +24,8 @@ const LIFT_POSES = {
 const FRONT_LIFT = { name: 'Lift angle', joints: ['hip', 'knee', 'ankle'], isRelativeToStart: true } as const;
 const REAR_LIFT = { ...FRONT_LIFT, isOnOtherSide: true };
 
-const FRONT_SHIN_ACROSS: Condition = { measure: measureExternalRotation, min: 30 };
+/** The rear shin points outward and the front shin does not. */
+const WORKING_LEG_IN_FRONT: Condition = { measure: measureInternalRotation, max: 45 };
 
 /** Both knees rise in a hip switch, which is not a lift. */
 const ONE_KNEE_DOWN = {
@@ -98,7 +99,7 @@ export const ninety90 = defineExercise({
     conditions: [
       { measure: measureTrunkTilt, min: -35, max: 35 },
       { measure: measureHipHeight, max: 0.5 },
-      FRONT_SHIN_ACROSS,
+      WORKING_LEG_IN_FRONT,
       ONE_KNEE_DOWN,
     ],
     compensations: [{ reason: 'trunkLean', measure: measureTrunkTilt, min: -15, max: 15, isRelativeToStart: true }],

@@ -44,9 +44,9 @@ export const pushUp = defineExercise({
     {
       name: 'Push-up',
       angle: ELBOW_ANGLE,
-      startDegrees: 155,
+      startDegrees: 145,
       targetDegrees: 95,
-      startLeeway: 0.3,
+      startLeeway: 0.2,
       moveCue: { text: 'Lower your chest', direction: 'down' },
       targetCue: { text: 'Good. Press up', direction: 'up' },
       keyframes: [START_POSE, MIDDLE_POSE, PEAK_POSE],
