@@ -64,6 +64,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     const errors = collectPageErrors(page);
     const phone = new Phone(page, server.baseUrl);
     await page.exposeFunction('getPreviewOptions', () => phone.getPreviewOptions());
+    // With PREVIEW_URL, a source edit must not reload the page during a test.
+    await page.routeWebSocket(/./, () => {});
     await provide(phone);
     await page.context().close();
     expect(errors).toEqual([]);

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CornerGuides, EmptyStateCard, Figure, IconTile, Row, RowGroup } from '../../components';
 
-const TITLE = 'No re-checks right now';
+const TITLE = 'No re-checks right\u00A0now';
 const DESCRIPTION = 'When your department asks for a movement re-check, it will show up here.';
 
 /** `isCompact` leaves room for the history below the card. */

@@ -1,8 +1,9 @@
-import { formatDate, type IsoDate } from '@fitness/programs';
+import { countDaysBetween, formatDate, type IsoDate } from '@fitness/programs';
 
-/** Returns "Today", "Jan 14" or, for a date of another year, "Dec 18, 2026". */
+const MAX_DAYS_WITHOUT_YEAR = 300;
+
+/** Returns "Today", "Dec 18" or, for a date that could be mistaken for a more recent one, "Jan 14, 2026". */
 export function formatHistoryDate(date: IsoDate, today: IsoDate): string {
   if (date === today) return 'Today';
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(date, isCurrentYear ? 'monthDay' : 'monthDayYear');
+  return formatDate(date, countDaysBetween(date, today) > MAX_DAYS_WITHOUT_YEAR ? 'monthDayYear' : 'monthDay');
 }

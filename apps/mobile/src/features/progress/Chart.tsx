@@ -7,10 +7,18 @@ import { SVGRenderer } from 'echarts/renderers';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type SVGPainter from 'zrender/lib/svg/Painter';
+import { CHART_FONT } from './axisLabelStyle';
 
 echarts.use([GridComponent, LineChart, ScatterChart, SVGRenderer]);
 
 let renderCount = 0;
+
+/** echarts writes a label's font as CSS text, but react-native-svg's `style` takes only an object. */
+function replaceFontStyles(node: SVGVNode): SVGVNode {
+  if (node.tag !== 'text') return { ...node, children: node.children?.map(replaceFontStyles) };
+  const attributes = Object.entries(node.attrs).filter(([name]) => name !== 'style' && name !== 'xml:space');
+  return { ...node, attrs: { ...Object.fromEntries(attributes), ...CHART_FONT } };
+}
 
 /** Lays the chart out with echarts' DOM-free renderer and draws the result with react-native-svg. */
 function renderChart(option: EChartsOption, width: number, height: number): ReactNode {
@@ -21,7 +29,7 @@ function renderChart(option: EChartsOption, width: number, height: number): Reac
 
   // SvgChart reads `node` only when it mounts, so each new node needs a new key.
   renderCount += 1;
-  return <SvgChart key={renderCount} node={node} handleGesture={false} />;
+  return <SvgChart key={renderCount} node={replaceFontStyles(node)} handleGesture={false} />;
 }
 
 interface ChartProps {

@@ -7,6 +7,9 @@ const ROW_HEIGHT = 19;
 const BLOCK_WIDTH_FRACTION = 0.72;
 const MIN_ROW_COUNT = 3;
 const LABEL_HEIGHT = 20;
+const LAST_LABEL_OVERHANG = 10;
+// echarts' own roundRect is a square, whose corners would be stretched to the block's proportions.
+const BLOCK_SYMBOL = 'path://M4 0H25Q29 0 29 4V12Q29 16 25 16H4Q0 16 0 12V4Q0 0 4 0Z';
 
 function countDueDays(week: WeeklyAdherence): number {
   return week.adherentDayCount + week.missedDayCount + week.openDayCount;
@@ -63,12 +66,18 @@ export function createAdherenceOption(
   const labelStyle = { ...getAxisLabelStyle(colors), margin: 5 };
 
   return {
-    grid: { left: 0, right: 0, top: LABEL_HEIGHT, bottom: LABEL_HEIGHT, outerBoundsMode: 'none' },
+    grid: {
+      left: -LAST_LABEL_OVERHANG / 2,
+      right: LAST_LABEL_OVERHANG,
+      top: LABEL_HEIGHT,
+      bottom: LABEL_HEIGHT,
+      outerBoundsMode: 'none',
+    },
     xAxis: [
       {
         ...axis,
         data: dateLabels,
-        axisLabel: { ...labelStyle, alignMaxLabel: 'center', interval: (index) => (lastIndex - index) % 2 === 0 },
+        axisLabel: { ...labelStyle, interval: (index) => (lastIndex - index) % 2 === 0 },
       },
       { ...axis, data: countLabels, position: 'top', axisLabel: { ...labelStyle, interval: 0 } },
     ],
@@ -76,7 +85,7 @@ export function createAdherenceOption(
     series: {
       type: 'scatter',
       data: blocks,
-      symbol: 'roundRect',
+      symbol: BLOCK_SYMBOL,
       symbolSize: [(width / weeks.length) * BLOCK_WIDTH_FRACTION, BLOCK_HEIGHT],
       itemStyle: { opacity: 1, borderWidth: 1 },
       silent: true,

@@ -6,7 +6,7 @@ import { Card, CheckBadge, Pressable, Spacer, Text } from '../../components';
 import { useIsLargeText, useTheme } from '../../theme';
 
 const PREVIEW_DAY_COUNT = 9;
-const RADIO_SIZE = 24;
+const RADIO_SIZE = 20;
 
 function PatternPreview({ pattern }: { pattern: ShiftPattern | null }): ReactNode {
   const { colors } = useTheme();
@@ -45,11 +45,11 @@ export function PatternCard({ name, description, pattern, isSelected, onPress }:
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.target, { minWidth: isLargeText ? '100%' : '40%' }]}
+      style={{ flexBasis: isLargeText ? '100%' : '30%', flexGrow: name.length }}
     >
       <Card style={[styles.card, isSelected && selectedOutline]}>
         <View style={styles.header}>
-          <Text variant="heading" style={styles.name}>
+          <Text variant="heading" size={22} style={styles.name}>
             {name}
           </Text>
           {isSelected ? (
@@ -58,7 +58,7 @@ export function PatternCard({ name, description, pattern, isSelected, onPress }:
             <View style={[styles.radio, { borderColor: colors.outline }]} />
           )}
         </View>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" size={13} color="textSecondary">
           {description}
         </Text>
         <Spacer />
@@ -69,10 +69,9 @@ export function PatternCard({ name, description, pattern, isSelected, onPress }:
 }
 
 const styles = StyleSheet.create({
-  target: { flexGrow: 1, maxWidth: '100%' },
-  card: { flexGrow: 1, paddingHorizontal: 14, paddingVertical: SPACING.sm },
+  card: { flexGrow: 1, paddingHorizontal: 11, paddingVertical: SPACING.sm, borderRadius: RADII.button },
   selected: { outlineWidth: 2, outlineStyle: 'solid', outlineOffset: -2 },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.xxs },
   name: { flexShrink: 1 },
   radio: { width: RADIO_SIZE, height: RADIO_SIZE, borderWidth: 1, borderRadius: RADII.full },
   preview: { marginTop: SPACING.xs, flexDirection: 'row', gap: 3 },

@@ -1,5 +1,5 @@
 import { expect, it } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { SAMPLE_PROFILE } from '../../../test/data/sampleRecords';
 import { renderSignedInApp } from '../../../test/renderSignedInApp';
 import { getUser } from '../../database/repositories/users';
@@ -10,8 +10,8 @@ function renderSchedule(shiftSchedule) {
   return renderSignedInApp('/shift-schedule', { profile: { shiftSchedule } });
 }
 
-function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+async function pressControl(name, role = 'button') {
+  await fireEventAsync.press(screen.getByRole(role, { name }));
 }
 
 function readSchedule(services) {
@@ -21,10 +21,10 @@ function readSchedule(services) {
 it('saves a custom pattern', async () => {
   const services = await renderSchedule(null);
 
-  pressControl('Custom', 'radio');
-  pressControl('Add a day');
-  pressControl('Day 3, off shift');
-  pressControl('Save schedule');
+  await pressControl('Custom', 'radio');
+  await pressControl('Add a day');
+  await pressControl('Day 3, off shift');
+  await pressControl('Save schedule');
 
   expect(readSchedule(services).pattern).toEqual([1, 0, 1, 0]);
 });
@@ -32,8 +32,8 @@ it('saves a custom pattern', async () => {
 it('saves overtime on a future day', async () => {
   const services = await renderSchedule(SAVED_SCHEDULE);
 
-  pressControl('Friday, January 15, off shift');
-  pressControl('Save schedule');
+  await pressControl('Friday, January 15, off shift');
+  await pressControl('Save schedule');
 
   expect(readSchedule(services).flippedDates).toEqual(['2027-01-15']);
 });
@@ -47,8 +47,8 @@ it('allows no trade on a past day', async () => {
 it('asks before leaving with unsaved changes', async () => {
   await renderSchedule(SAVED_SCHEDULE);
 
-  pressControl('48/96', 'radio');
-  pressControl('Back');
+  await pressControl('48/96', 'radio');
+  await pressControl('Back');
 
   expect(await screen.findByText('Save your changes?')).toBeOnTheScreen();
 });
@@ -56,8 +56,8 @@ it('asks before leaving with unsaved changes', async () => {
 it('removes the schedule after confirmation', async () => {
   const services = await renderSchedule(SAVED_SCHEDULE);
 
-  pressControl('I no longer work shifts');
-  pressControl('Remove schedule');
+  await pressControl('I no longer work shifts');
+  await pressControl('Remove schedule');
 
   expect(readSchedule(services)).toBeNull();
 });
