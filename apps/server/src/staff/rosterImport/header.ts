@@ -89,7 +89,12 @@ export function listIgnoredHeadings({ headings, columnIndexes }: Header): string
   return headings.filter((heading, index) => heading !== '' && !importedIndexes.includes(index));
 }
 
+/** One known heading is not enough, since "Firefighter" is also a rank. */
+export function isHeaderRow(cells: string[]): boolean {
+  return (findHeader([cells])?.columnIndexes.size ?? 0) > 1;
+}
+
 /** Paged exports repeat the header above each page. */
 export function isRepeatedHeader(cells: string[], { headings, columnIndexes }: Header): boolean {
-  return [...columnIndexes.values()].every((index) => cells[index] === headings[index]);
+  return [...columnIndexes.values()].every((index) => cells[index]?.toLowerCase() === headings[index]?.toLowerCase());
 }

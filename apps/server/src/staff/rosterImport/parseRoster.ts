@@ -4,7 +4,14 @@ import {
   type MemberInput,
   type RosterRowError,
 } from '@fitness/api-contract/staff';
-import { findDuplicateHeading, findHeader, isRepeatedHeader, listIgnoredHeadings, type Header } from './header';
+import {
+  findDuplicateHeading,
+  findHeader,
+  isHeaderRow,
+  isRepeatedHeader,
+  listIgnoredHeadings,
+  type Header,
+} from './header';
 import { parseRow } from './parseRow';
 import { readCsvRows } from './readCsv';
 import { readVisibleWorksheets, type Worksheet } from './readWorkbook';
@@ -75,9 +82,7 @@ function getDuplicateKey(member: MemberInput): string {
   return (member.employeeId ?? JSON.stringify(member)).toLowerCase();
 }
 
-/** Parses a CSV or xlsx roster. Throws `RosterFileError` when no row of `file` can be read. */
-export async function parseRoster(file: Buffer): Promise<ParsedRoster> {
-  const { rows, header } = selectTable(await readWorksheets(file));
+function listDataRows(rows: string[][], header: Header): { cells: string[]; rowNumber: number }[] {
   const dataRows = rows
     .map((cells, rowIndex) => ({ cells, rowNumber: rowIndex + 1 }))
     .slice(header.rowIndex + 1)
@@ -85,10 +90,21 @@ export async function parseRoster(file: Buffer): Promise<ParsedRoster> {
   if (dataRows.length === 0) throw new RosterFileError('The file has no members below its header row.');
   if (dataRows.length > MAX_ROSTER_ROWS)
     throw new RosterFileError('The file has more than 20,000 rows. Split it into smaller files.');
+  const secondHeader = dataRows.find(({ cells }) => isHeaderRow(cells));
+  if (secondHeader) {
+    throw new RosterFileError(
+      `Row ${secondHeader.rowNumber} starts a second table with other columns. Save each table as its own file.`,
+    );
+  }
+  return dataRows;
+}
 
+/** Parses a CSV or xlsx roster. Throws `RosterFileError` when `file` cannot be read as a whole. */
+export async function parseRoster(file: Buffer): Promise<ParsedRoster> {
+  const { rows, header } = selectTable(await readWorksheets(file));
   const roster: ParsedRoster = { entries: [], errors: [], ignoredColumns: listIgnoredHeadings(header) };
   const rowNumberByKey = new Map<string, number>();
-  for (const { cells, rowNumber } of dataRows) {
+  for (const { cells, rowNumber } of listDataRows(rows, header)) {
     const result = parseRow(cells, header);
     if (result.kind === 'error') {
       roster.errors.push({ rowNumber, message: result.message });

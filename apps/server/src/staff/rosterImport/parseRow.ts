@@ -16,7 +16,7 @@ const EMPTY_MARKER = /^(?:|[-–—]+|n\/a|nan|none|null)$/i;
 const SPREADSHEET_ERROR = /^#(?:N\/A|[A-Z/0]+[!?]|#+)$/;
 const TOTALS_LABEL = /^(?:grand |sub)?totals?\b/i;
 const SECTION_OR_FOOTER = /^(?:(?:station|battalion|page) \d|shift \w$|\w shift$|(?:printed|generated|exported)\b)/i;
-const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?e\+\d+$/i;
+const SCIENTIFIC_NOTATION = /^\d(?:[.,](\d+))?e\+(\d+)$/i;
 const GROUPED_DIGITS = /^[1-9]\d{0,2}(?:[,. ]\d{3})+$/;
 
 type GetCell = (field: RosterField) => string;
@@ -30,9 +30,17 @@ function readName(getCell: GetCell, header: Header): string {
   return `${getMissingPart('firstName')} ${name} ${getMissingPart('lastName')}`.trim();
 }
 
-/** Converts full-width digits, and integers that an export wrote as "12.0". */
+/** Expands "1.234E+03", but not "1.23E+11", which has lost digits. */
+function expandScientificNotation(text: string): string {
+  const [, decimals = '', exponent] = SCIENTIFIC_NOTATION.exec(text) ?? [];
+  const value = Number(text.replace(',', '.'));
+  return decimals.length >= Number(exponent) && Number.isSafeInteger(value) ? String(value) : text;
+}
+
+/** Converts full-width digits, and integers that an export wrote as "12.0" or "1.2E+01". */
 function readOptionalValue(cell: string): string | null {
-  return EMPTY_MARKER.test(cell) ? null : cell.normalize('NFKC').replace(/^(\d+)[.,]00?$/, '$1');
+  if (EMPTY_MARKER.test(cell)) return null;
+  return expandScientificNotation(cell.normalize('NFKC')).replace(/^(\d+)[.,]00?$/, '$1');
 }
 
 function findLayoutProblem(cells: string[], header: Header): string | undefined {
@@ -40,7 +48,7 @@ function findLayoutProblem(cells: string[], header: Header): string | undefined 
   if (TOTALS_LABEL.test(firstValue)) return 'This is a totals row, not a member.';
   if (otherValues.length === 0 && SECTION_OR_FOOTER.test(firstValue))
     return 'This is a heading or a footer, not a member.';
-  if (cells.slice(header.headings.length).some((cell) => cell !== '')) {
+  if (cells.length > header.headings.length) {
     return 'The row has more values than the header has columns. Put quotes around a value that contains a comma.';
   }
   return undefined;
@@ -54,7 +62,7 @@ function findCellProblem(getCell: GetCell, header: Header): string | undefined {
   if (hasSplitName(header) && getCell('lastName') === '') return 'The last name is missing.';
   if (!/\p{Letter}/u.test(readName(getCell, header))) return 'The name is missing or has no letters.';
 
-  const employeeId = getCell('employeeId');
+  const employeeId = readOptionalValue(getCell('employeeId')) ?? '';
   if (SCIENTIFIC_NOTATION.test(employeeId) || GROUPED_DIGITS.test(employeeId)) {
     return `The employee ID ${employeeId} was reformatted as a number. Format the column as text and type the ID again.`;
   }

@@ -16,6 +16,17 @@ function selectDelimiter(text: string): string {
   );
 }
 
+/** Some exports end each row but the header with a delimiter. In only some rows, it indicates an unquoted delimiter. */
+function removeTrailingDelimiters(rows: string[][]): string[][] {
+  const header = findHeader(rows);
+  if (!header) return rows;
+  const columnCount = header.headings.length;
+  const dataRows = rows.slice(header.rowIndex + 1).filter((cells) => cells.join('').trim() !== '');
+  const hasOnlyEmptyExtraCells = (cells: string[]): boolean =>
+    cells.length > columnCount && cells.slice(columnCount).join('').trim() === '';
+  return dataRows.every(hasOnlyEmptyExtraCells) ? rows.map((cells) => cells.slice(0, columnCount)) : rows;
+}
+
 export function readCsvRows(bytes: Uint8Array): string[][] {
   if (!isUtf8(bytes)) {
     throw new RosterFileError('The file is not UTF-8 text. Save it as "CSV UTF-8" or as an Excel workbook (.xlsx).');
@@ -29,6 +40,6 @@ export function readCsvRows(bytes: Uint8Array): string[][] {
       `Row ${rowNumber} has a misplaced quotation mark. Remove it, or put quotes around the whole value.`,
     );
   }
-  // After a delimiter and a space, the parser keeps a value's enclosing quotes.
-  return data.map((cells) => cells.map((cell) => cell.replace(/^ +"(.*)"$/, '$1')));
+  // The parser keeps enclosing quotes after a space, and in the ="00123" with which exports protect leading zeros.
+  return removeTrailingDelimiters(data).map((cells) => cells.map((cell) => cell.replace(/^(?: +|=)"(.*)"$/, '$1')));
 }
