@@ -1,14 +1,8 @@
 import type { ExerciseStatistics } from '@fitness/api-contract/staff';
-import type { ExerciseResult, IsoDate, TrainingHistory } from '@fitness/programs';
+import { calculateMeanQuality, type ExerciseResult, type IsoDate, type TrainingHistory } from '@fitness/programs';
 import { groupBy, orderBy, sortBy, sumBy } from 'es-toolkit';
 
 type DatedResult = ExerciseResult & { date: IsoDate };
-
-/** Weights each result by its verified reps. Returns null when there is none. */
-export function calculateMeanQuality(results: readonly ExerciseResult[]): number | null {
-  const repCount = sumBy(results, (result) => result.repsVerified);
-  return repCount === 0 ? null : sumBy(results, (result) => result.meanQuality * result.repsVerified) / repCount;
-}
 
 function countRejections(results: ExerciseResult[]): ExerciseStatistics['rejections'] {
   const counts = results.flatMap((result) => Object.entries(result.rejectionCounts));

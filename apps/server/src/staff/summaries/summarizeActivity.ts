@@ -1,5 +1,6 @@
 import {
   addDays,
+  calculateMeanQuality,
   countDueDays,
   DAYS_PER_WEEK,
   getEpochMsInProgramDay,
@@ -13,7 +14,6 @@ import {
 } from '@fitness/programs';
 import { chunk, groupBy } from 'es-toolkit';
 import type { activitySummaries, weeklyActivity } from '../../database/schema';
-import { calculateMeanQuality } from '../history/exerciseStatistics';
 import { toDayMark } from '../history/memberDays';
 import { findInactiveSinceDate, findRejectedReps } from './activityFlags';
 import type { StaleMember } from './summaryQueries';
