@@ -4,13 +4,11 @@ import { createTestDepartment, type Department, type FactoryContext } from '../.
 import { DEMO_CODES, getOrCreateDemoCode, seedDemoInvites } from './demoInvites';
 import { seedDemoMember } from './demoMember';
 import { seedRoster } from './rosterSeed';
-import { seedRoster } from './rosterSeed';
 
 async function seedDepartment(context: FactoryContext, timeZone: string, today: IsoDate): Promise<Department> {
   const department = await createTestDepartment(context, { timeZone });
   await seedDemoInvites(context, department, today);
   await seedDemoMember(context, department, today);
-  await seedRoster(context, department);
   await seedRoster(context, department);
   return department;
 }

@@ -9,7 +9,6 @@ import { getDatabaseName, getDevelopmentDatabaseUrl } from '../postgres/database
 import { DEMO_CODES } from '../seed/demoInvites';
 import { DEMO_MEMBER } from '../seed/demoMember';
 import { DEMO_STAFF } from '../seed/rosterSeed';
-import { DEMO_STAFF } from '../seed/rosterSeed';
 import { seedDatabase } from '../seed/seedDatabase';
 import { allowCrossOrigin } from './allowCrossOrigin';
 import { startMailSink } from './mailSink';
@@ -50,6 +49,5 @@ printTable([
   ['Other invite codes', `${DEMO_CODES.withoutProgram} (no program), ${DEMO_CODES.expired}, ${DEMO_CODES.revoked}`],
   ['Member with history', `${DEMO_MEMBER.email} / ${DEMO_MEMBER.password}`],
   ...DEMO_STAFF.map(({ role, email, password }): TableRow => [`Console, as ${role}`, `${email} / ${password}`]),
-  ...DEMO_STAFF.map(({ role, email, password }): [string, string] => [`Console, as ${role}`, `${email} / ${password}`]),
   ['Emailed codes', 'Each mail is printed here.'],
 ]);
