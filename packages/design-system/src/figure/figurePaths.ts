@@ -4,13 +4,16 @@ import { buildArmPaths, buildLegPaths } from './limbPaths';
 import { computeMatCorners } from './mat';
 import { FIGURE_PALETTES, type FigurePalette } from './palettes';
 import type { FigurePose } from './pose';
+import { computePropFaces } from './prop';
 import { createRig, type Rig } from './rig';
 import { formatPolygon, formatVertex, paintShapes, type FigurePath } from './shape';
 import { createVolumeShape } from './volumeShape';
 
-function buildMatPaths(rig: Rig, palette: FigurePalette): FigurePath[] {
-  const vertices = computeMatCorners(rig).map(({ x, y }) => formatVertex(x, y));
-  return palette.mat && vertices.length > 0 ? [{ d: formatPolygon(vertices), fill: palette.mat }] : [];
+function buildEquipmentPaths(rig: Rig, pose: FigurePose, { mat: fill }: FigurePalette): FigurePath[] {
+  if (!fill) return [];
+  return [computeMatCorners(rig), ...computePropFaces(rig, pose.prop)]
+    .filter((corners) => corners.length > 0)
+    .map((corners) => ({ d: formatPolygon(corners.map(({ x, y }) => formatVertex(x, y))), fill }));
 }
 
 /** Returns the paths of `pose` in draw order. An animation caches the result for each of its frames. */
@@ -24,7 +27,7 @@ export function buildFigurePaths(pose: FigurePose, palette: FigurePalette = FIGU
   const shirt = createVolumeShape(rig, rig.joints.pelvis, rig.torsoBasis, VOLUMES.shirt);
 
   return [
-    ...buildMatPaths(rig, palette),
+    ...buildEquipmentPaths(rig, pose, palette),
     ...arms.flatMap((arm) => arm.behindTorso),
     ...farLegs.flatMap((leg) => [...leg.behindShorts, ...paintShapes([leg.shorts], palette.shorts, leg.isFar)]),
     ...nearLegs.flatMap((leg) => leg.behindShorts),

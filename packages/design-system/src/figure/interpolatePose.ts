@@ -20,7 +20,7 @@ function interpolateLimb(start: LimbDirections, end: LimbDirections, fraction: n
   ];
 }
 
-/** Blends each angle along its shortest arc, from `start` at `fraction` 0 to `end` at 1. Keeps `start.anchorJoint`. */
+/** Blends each angle along its shortest arc, from `start` at `fraction` 0 to `end` at 1. */
 export function interpolatePose(start: FigurePose, end: FigurePose, fraction: number): FigurePose {
   return {
     view: {
@@ -28,6 +28,7 @@ export function interpolatePose(start: FigurePose, end: FigurePose, fraction: nu
       elevation: interpolateAngle(start.view.elevation, end.view.elevation, fraction),
     },
     anchorJoint: start.anchorJoint,
+    prop: start.prop,
     spine: interpolateDirection(start.spine, end.spine, fraction),
     neck: interpolateDirection(start.neck, end.neck, fraction),
     lateral: interpolateDirection(start.lateral ?? DEFAULT_LATERAL, end.lateral ?? DEFAULT_LATERAL, fraction),

@@ -31,6 +31,7 @@ export function mirrorPose(pose: FigurePose): FigurePose {
   return {
     view: { azimuth: 180 - pose.view.azimuth, elevation: pose.view.elevation },
     anchorJoint: mirrorJointName(pose.anchorJoint ?? DEFAULT_ANCHOR_JOINT),
+    prop: pose.prop && { ...pose.prop, z: [-pose.prop.z[1], -pose.prop.z[0]] },
     spine: mirrorDirection(pose.spine),
     neck: mirrorDirection(pose.neck),
     lateral: pose.lateral === undefined ? undefined : mirrorLateral(pose.lateral),

@@ -21,6 +21,13 @@ export interface FigureView {
   elevation: number;
 }
 
+/** A wall or bench: a box that stands on the floor, in the coordinates of `computeJoints`. */
+export interface FigureProp {
+  x: readonly [min: number, max: number];
+  z: readonly [min: number, max: number];
+  height: number;
+}
+
 export interface FigurePose {
   view: FigureView;
   spine: SegmentDirection;
@@ -29,6 +36,8 @@ export interface FigurePose {
   lateral?: SegmentDirection;
   /** The joint that stays at x = 0 while the pose changes. Defaults to `rightAnkle`. */
   anchorJoint?: FigureJointName;
+  /** Drawn behind the figure, in the palette's `mat` color. */
+  prop?: FigureProp;
   leftArm: LimbDirections;
   rightArm: LimbDirections;
   leftLeg: LimbDirections;

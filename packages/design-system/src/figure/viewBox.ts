@@ -1,5 +1,6 @@
 import { computeMatCorners } from './mat';
 import type { FigurePose } from './pose';
+import { computePropFaces } from './prop';
 import { createRig } from './rig';
 import type { Point } from './shape';
 
@@ -16,7 +17,7 @@ function listBoundingPoints(pose: FigurePose, paddingCm: number): Point[] {
       { x: x - paddingCm, y: y - paddingCm },
       { x: x + paddingCm, y: y + paddingCm },
     ]);
-  return [...jointCorners, ...computeMatCorners(rig)];
+  return [...jointCorners, ...computeMatCorners(rig), ...computePropFaces(rig, pose.prop).flat()];
 }
 
 /** Returns the smallest view box that encloses every pose's mat, and its joints plus `paddingCm`. */
