@@ -1,5 +1,5 @@
 import { expect, type Locator } from '@playwright/test';
-import type { Placement } from '../../apps/mobile/test/scriptedPose/postures';
+import type { Placement } from '../../packages/programs/test/postures';
 import type { ScriptedRep } from '../../apps/mobile/test/scriptedPose/scriptedMember';
 import type { Phone } from '../support/Phone';
 
@@ -34,6 +34,11 @@ export async function performReps(phone: Phone, reps: number | ScriptedRep[]) {
   }, reps);
 }
 
+/** From the next frame on, the member does whatever the session prescribes. */
+export async function followSession(phone: Phone) {
+  await phone.page.evaluate(() => window.preview.camera.followSession());
+}
+
 export async function holdPlacement(phone: Phone, placement: Placement, durationMs: number) {
   await phone.page.evaluate((value) => window.preview.camera.holdPlacement(value), placement);
   await phone.advanceClock(durationMs);
@@ -49,7 +54,7 @@ export async function advanceUntilVisible(phone: Phone, locator: Locator, stepMs
 
 /** Lets the member perform the rest of a session or an assessment, until the summary or the result shows. */
 export async function finishSession(phone: Phone) {
-  await phone.page.evaluate(() => window.preview.camera.followSession());
+  await followSession(phone);
   await advanceUntilVisible(phone, phone.page.getByRole('button', { name: 'Done', exact: true }));
 }
 

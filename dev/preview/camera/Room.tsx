@@ -4,7 +4,7 @@ import { G, Path, Rect } from 'react-native-svg';
 // Units are the figure's centimeters. The floor under the figure is at y = 0.
 const EXTENT = 600;
 const BRICK = { width: 40, height: 20 };
-const LOCKER = { width: 26, height: 145, lefts: [-134, -107, -80] };
+const LOCKER = { width: 26, height: 145, lefts: [52, 79, 106] };
 const COLORS = {
   wall: '#8E8E86',
   mortar: '#87877F',

@@ -1,5 +1,5 @@
 import type { PoseCameraError } from '../../src/services/camera';
-import { SCRIPTED_FRAME_RATE } from './postures';
+import { SCRIPTED_FRAME_RATE } from '../../../../packages/programs/test/postures';
 import { createScriptedMember, type ScriptedMember } from './scriptedMember';
 
 /** The handle through which a test controls and observes a scripted `PoseCamera`. */

@@ -1,6 +1,12 @@
 import { getPromptedStageIndex, type SessionState } from '@fitness/programs';
 import type { ManualClock } from '../fakes/manualClock';
-import { createStartPosture, listRepPostures, repeatPosture, type Placement, type Posture } from './postures';
+import {
+  createStartPosture,
+  listRepPostures,
+  repeatPosture,
+  type Placement,
+  type Posture,
+} from '../../../../packages/programs/test/postures';
 
 const TOO_CLOSE_MS = 3000;
 const SETTLE_MS = 600;

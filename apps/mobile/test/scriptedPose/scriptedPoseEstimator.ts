@@ -1,6 +1,6 @@
 import type { PoseEstimator } from '@fitness/pose-estimation';
 import type { SessionState } from '@fitness/programs';
-import { getScene, type Scene } from './scene';
+import { getScene, type Scene } from '../../../../packages/programs/test/scene';
 import type { ScriptedMember } from './scriptedMember';
 
 /** Returns the landmarks of `member`'s next posture, whatever the pixels of the frame are. */

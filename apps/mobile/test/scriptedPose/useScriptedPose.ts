@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useSessionStore } from '../../src/features/session/store/SessionStoreContext';
 import type { PoseCameraProps } from '../../src/services/camera';
 import { useServices } from '../../src/services/ServicesContext';
-import type { Scene } from './scene';
+import type { Scene } from '../../../../packages/programs/test/scene';
 import type { ScriptedCamera } from './scriptedCamera';
 import { createScriptedPoseEstimator } from './scriptedPoseEstimator';
 

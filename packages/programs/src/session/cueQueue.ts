@@ -1,4 +1,4 @@
-const CUE_INTERVAL_MS = 2000;
+export const CUE_INTERVAL_MS = 2000;
 
 /** A cue that waits longer than `maxAgeMs` no longer describes what the member is doing. */
 const CUE_KINDS = {

@@ -4,13 +4,13 @@ export type PhoneOrientation = 'portrait' | 'landscape';
 
 /**
  * Returns the orientation to turn the phone to before `currentSet`, or null when it can stay as it is.
- * Landscape is optional, so it is not suggested again to a member who has just declined it.
+ * A suggestion that the member declined for the previous set is not repeated.
  */
 export function getSuggestedOrientation(state: SessionState): PhoneOrientation | null {
   const { landscapeOk } = state.currentSet.movement;
-  if (state.isLandscape) return landscapeOk ? null : 'portrait';
-  const hasDeclinedLandscape = state.previousSets.at(-1)?.movement.landscapeOk ?? false;
-  return landscapeOk && !hasDeclinedLandscape ? 'landscape' : null;
+  const wasLandscapeOk = state.previousSets.at(-1)?.movement.landscapeOk ?? false;
+  if (landscapeOk === state.isLandscape || landscapeOk === wasLandscapeOk) return null;
+  return landscapeOk ? 'landscape' : 'portrait';
 }
 
 /** A phone that is still on its side stays unlocked between exercises, so that turning it upright is detected. */

@@ -38,7 +38,9 @@ export function returnToForeground(state: SessionState): SessionState {
 /** Pauses after `ABSENCE_PAUSE_MS` out of frame, and takes that time off the session timer. */
 export function trackAbsence(state: SessionState, elapsedMs: number): SessionState {
   if (state.absentMs === null) return state;
-  const absentMs = state.status.isInFrame ? 0 : state.absentMs + elapsedMs;
+  // The hint is debounced, so one false detection in an empty room does not restart the count.
+  const isPresent = state.status.isInFrame && state.status.hint !== 'stepIntoView';
+  const absentMs = isPresent ? 0 : state.absentMs + elapsedMs;
   if (absentMs < ABSENCE_PAUSE_MS) return { ...state, absentMs };
   const pausedState = pauseSession({ ...state, activeMs: state.activeMs - absentMs }, 'absence');
   return addCue(pausedState, { kind: 'transition', text: 'Paused. Your reps are saved.' });

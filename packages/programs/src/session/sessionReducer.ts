@@ -1,10 +1,10 @@
 import type { PoseFrame } from '@fitness/pose-estimation';
-import { releaseCue } from './cueQueue';
+import { CUE_INTERVAL_MS, releaseCue } from './cueQueue';
 import { applyFrame } from './frames';
 import { getSuggestedOrientation } from './orientation';
 import { pauseSession, resumeSession, returnToForeground } from './pauses';
 import { interruptTracking, type PauseCause, type SessionState, type SessionTime } from './sessionState';
-import { advanceTime } from './timers';
+import { advanceTime, getSessionSecondsLeft } from './timers';
 import { endSession, finishRest, skipEntry, startSet } from './transitions';
 
 export type SessionEvent =
@@ -69,12 +69,17 @@ function applyEvent(state: SessionState, event: SessionEvent): SessionState {
   }
 }
 
+/** The last cue interval before the cap stays free, so that the throttle cannot drop the cue of the time limit. */
+function releaseDueCue(state: SessionState): SessionState {
+  if (!state.ending && getSessionSecondsLeft(state) * 1000 <= CUE_INTERVAL_MS) return state;
+  return { ...state, cues: releaseCue(state.cues, state.now.monotonicMs) };
+}
+
 /** Returns the state after `event`, which happened at `now`. */
 export function reduceSession(state: SessionState, event: SessionEvent, now: SessionTime): SessionState {
   if (state.ending) return state;
   const currentState = advanceTime(state, now);
   // A pain stop is recorded even when a timer ends the session at the same moment.
-  if (currentState.ending && event.type !== 'stop') return currentState;
-  const nextState = applyEvent(currentState, event);
-  return { ...nextState, cues: releaseCue(nextState.cues, now.monotonicMs) };
+  const isEventIgnored = currentState.ending !== null && event.type !== 'stop';
+  return releaseDueCue(isEventIgnored ? currentState : applyEvent(currentState, event));
 }

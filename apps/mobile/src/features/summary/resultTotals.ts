@@ -1,4 +1,4 @@
-import { sumCounts, type ExerciseResult } from '@fitness/programs';
+import { calculateMeanQuality, sumCounts, type ExerciseResult } from '@fitness/programs';
 
 export interface ResultTotals extends Pick<ExerciseResult, 'repsPrescribed' | 'repsVerified' | 'repsRejected'> {
   /** `repsVerified` as a fraction of `repsPrescribed`, 0..1. */
@@ -11,12 +11,12 @@ export function calculateResultTotals(results: readonly ExerciseResult[]): Resul
   const sumResults = (getValue: (result: ExerciseResult) => number): number => sumCounts(results.map(getValue));
   const repsPrescribed = sumResults((result) => result.repsPrescribed);
   const repsVerified = sumResults((result) => result.repsVerified);
-  const qualitySum = sumResults((result) => result.meanQuality * result.repsVerified);
+  const meanQuality = calculateMeanQuality(results);
   return {
     repsPrescribed,
     repsVerified,
     repsRejected: sumResults((result) => result.repsRejected),
     verifiedFraction: repsVerified === 0 ? 0 : Math.min(1, repsVerified / repsPrescribed),
-    qualityPercent: repsVerified === 0 ? null : Math.round((100 * qualitySum) / repsVerified),
+    qualityPercent: meanQuality === null ? null : Math.round(100 * meanQuality),
   };
 }

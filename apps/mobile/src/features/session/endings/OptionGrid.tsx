@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pressable, Text } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
-import { useTheme } from '../../../theme';
+import { useIsLargeText, useTheme } from '../../../theme';
 
 const HALF_GAP = 3;
 /** Just under 100, so that rounding never wraps the last cell of a row. */
@@ -24,6 +24,7 @@ export function OptionGrid<Value>(props: OptionGridProps<Value>): ReactNode {
   const { title, note, options, labelVariant, columnCount, value, onChange } = props;
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const isLargeText = useIsLargeText();
 
   function toggleOption(optionValue: Value): void {
     haptics.playEffect('selection');
@@ -47,7 +48,11 @@ export function OptionGrid<Value>(props: OptionGridProps<Value>): ReactNode {
                 role="radio"
                 aria-checked={isSelected}
                 onPress={() => toggleOption(option.value)}
-                style={[styles.option, { backgroundColor: isSelected ? colors.text : colors.surfaceRaised }]}
+                style={[
+                  styles.option,
+                  isLargeText && styles.padded,
+                  { backgroundColor: isSelected ? colors.text : colors.surfaceRaised },
+                ]}
               >
                 <Text variant={labelVariant} color={isSelected ? 'background' : 'text'} align="center">
                   {option.label}
@@ -66,6 +71,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
   cell: { padding: HALF_GAP },
+  padded: { paddingHorizontal: SPACING.xs },
   option: {
     flexGrow: 1,
     minHeight: MIN_TARGET_SIZE,

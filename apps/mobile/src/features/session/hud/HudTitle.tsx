@@ -6,7 +6,9 @@ import {
   type SessionState,
 } from '@fitness/programs';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text } from '../../../components';
+import { FONT_FAMILIES } from '../../../theme';
 import { useSession } from '../store/SessionStoreContext';
 import { fitLineFontSize } from './textFit';
 import { useHudLayout } from './useHudLayout';
@@ -16,7 +18,7 @@ const FONT_SIZE = 26;
 function selectProgressText({ phase, currentSet }: SessionState): string {
   const { movement, side, setIndex, setCount } = currentSet;
   if (phase === 'rest' || phase === 'turnPhone') return setIndex > 0 ? `Set ${setIndex} done` : 'Up next';
-  const setText = `Set ${setIndex + 1} of ${setCount}`;
+  const setText = movement.kind === 'assessment' ? 'Re-check' : `Set ${setIndex + 1} of ${setCount}`;
   const stageText = `Stage ${getPromptedStageIndex(currentSet) + 1} of ${movement.stageCount}`;
   const stepText = movement.stageCount > 1 ? stageText : setText;
   if (!side) return stepText;
@@ -47,10 +49,14 @@ export function HudTitle(): ReactNode {
         align={align}
         numberOfLines={isLandscape ? 2 : 1}
         adjustsFontSizeToFit
-        style={{ fontVariant: ['tabular-nums'] }}
+        style={styles.progress}
       >
         {`${progressText} · ${formatDuration(secondsLeft)} left`}
       </Text>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { fontFamily: FONT_FAMILIES.medium, fontVariant: ['tabular-nums'] },
+});

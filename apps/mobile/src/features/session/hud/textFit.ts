@@ -3,10 +3,17 @@ import type { ViewSize } from '@fitness/pose-estimation';
 // HUD text must be as large as its zone allows. `adjustsFontSizeToFit` would break a long word across lines instead.
 
 /** The mean advance of a digit or capital in Barlow Condensed Bold, as a fraction of the font size. */
-export const CHARACTER_WIDTH_EM = 0.48;
+const CHARACTER_WIDTH_EM = 0.48;
+const LOWERCASE_WIDTH_EM = 0.33;
 export const TIGHT_LINE_HEIGHT_EM = 0.92;
 
 const MIN_FONT_SIZE = 20;
+
+/** For text that is not transformed to uppercase. */
+export function estimateWidthEm(text: string): number {
+  const lowercaseCount = text.match(/[a-z ]/g)?.length ?? 0;
+  return lowercaseCount * LOWERCASE_WIDTH_EM + (text.length - lowercaseCount) * CHARACTER_WIDTH_EM;
+}
 
 export function fitLineFontSize(text: string, width: number, maxFontSize: number): number {
   return Math.min(maxFontSize, Math.floor(width / (text.length * CHARACTER_WIDTH_EM)));

@@ -2,11 +2,13 @@ import { SPACING } from '@fitness/design-system';
 import type { Movement } from '@fitness/exercises';
 import { TURN_PHONE_TEXTS } from '@fitness/programs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Text } from '../../../components';
 import { useIsLargeText } from '../../../theme';
 import { PlacementDiagram } from './PlacementDiagram';
 import { TurnPhoneDiagram } from './TurnPhoneDiagram';
+
+const MIN_DIAGRAM_SCREEN_HEIGHT = 720;
 
 interface PlacementCardProps {
   movement: Movement;
@@ -14,7 +16,8 @@ interface PlacementCardProps {
 }
 
 export function PlacementCard({ movement, suggestsLandscape }: PlacementCardProps): ReactNode {
-  const hasDiagram = !useIsLargeText();
+  const isLargeText = useIsLargeText();
+  const hasDiagram = useWindowDimensions().height >= MIN_DIAGRAM_SCREEN_HEIGHT && !isLargeText;
   const { title, detail } = movement.placement;
 
   if (!suggestsLandscape) {

@@ -36,12 +36,15 @@ export function SetupScreen(): ReactNode {
     </NavigationBar>
   );
   const demonstration = (
-    <HeroCard style={styles.demonstration} contentStyle={styles.demonstrationContent}>
-      <LoopingFigure movement={movement} side={side} range={item} />
-      <View style={styles.chips}>
+    <HeroCard
+      style={isLargeText ? styles.tallDemonstration : styles.demonstration}
+      contentStyle={styles.demonstrationContent}
+    >
+      <View style={[styles.chips, !isLargeText && styles.overlaidChips]}>
         <Chip icon={Eye} label={VIEW_LABELS[movement.view].setup} />
         {side && <Chip tone="accent" label={SIDE_TEXTS[side]} />}
       </View>
+      <LoopingFigure movement={movement} side={side} range={item} />
     </HeroCard>
   );
   const description = (
@@ -55,6 +58,11 @@ export function SetupScreen(): ReactNode {
       <Text color="textSecondary">{movement.instructions}</Text>
     </View>
   );
+  const privacyNote = (
+    <Footnote icon={VideoOff} isCentered>
+      Video is never saved or uploaded
+    </Footnote>
+  );
   const readyButton = <Button label="I’m ready" onPress={() => dispatch({ type: 'continue' })} />;
 
   if (isLandscape && !isLargeText) {
@@ -66,6 +74,7 @@ export function SetupScreen(): ReactNode {
             {description}
             <Text variant="bodyStrong">{movement.placement.title}</Text>
             <Spacer />
+            {privacyNote}
             {readyButton}
           </View>
         </View>
@@ -79,9 +88,7 @@ export function SetupScreen(): ReactNode {
       {isLargeText && readyButton}
       {isLargeText && demonstration}
       <PlacementCard movement={movement} suggestsLandscape={suggestsLandscape} />
-      <Footnote icon={VideoOff} isCentered>
-        Video is never saved or uploaded
-      </Footnote>
+      {privacyNote}
     </Screen>
   );
 }
@@ -89,7 +96,9 @@ export function SetupScreen(): ReactNode {
 const styles = StyleSheet.create({
   demonstration: { flex: 1, minHeight: 190 },
   demonstrationContent: { paddingTop: SPACING.xl, paddingBottom: 0 },
-  chips: { position: 'absolute', top: 14, left: 14, alignItems: 'flex-start', gap: SPACING.xs },
+  tallDemonstration: { height: 320 },
+  chips: { alignItems: 'flex-start', gap: SPACING.xs },
+  overlaidChips: { position: 'absolute', top: 14, left: 14 },
   description: { gap: SPACING.xxs },
   titleRow: {
     flexDirection: 'row',

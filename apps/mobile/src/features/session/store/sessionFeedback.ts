@@ -8,6 +8,7 @@ import type { SessionStore } from './sessionStore';
 function getHapticEffect({ ending, currentSet }: SessionState, previous: SessionState): HapticEffect | null {
   if (ending?.endReason === 'pain' || ending?.stopDetail === 'call') return 'heavyImpact';
   if (ending?.endReason === 'completed') return 'success';
+  if (ending?.endReason === 'timeLimit') return 'warning';
   const rep = currentSet.reps.at(-1);
   if (!rep || rep === previous.currentSet.reps.at(-1)) return null;
   if (!rep.isVerified) return 'warning';

@@ -11,6 +11,7 @@ interface CounterLayoutProps {
   /** Receives the space that `detail` leaves. */
   renderHeadline: (size: ViewSize) => ReactNode;
   detail: ReactNode;
+  /** The width to reserve for `detail` in portrait. */
   detailWidth: number;
 }
 
@@ -23,7 +24,7 @@ export function CounterLayout({ renderHeadline, detail, detailWidth }: CounterLa
   return (
     <View style={[styles.layout, !isLandscape && styles.row]}>
       <View style={[styles.headline, headlineSize]}>{renderHeadline(headlineSize)}</View>
-      <View style={{ width: Math.min(detailWidth, counter.width) }}>{detail}</View>
+      <View style={styles.detail}>{detail}</View>
     </View>
   );
 }
@@ -31,5 +32,6 @@ export function CounterLayout({ renderHeadline, detail, detailWidth }: CounterLa
 const styles = StyleSheet.create({
   layout: { flex: 1, justifyContent: 'space-between' },
   row: { flexDirection: 'row', alignItems: 'center' },
-  headline: { justifyContent: 'center' },
+  headline: { alignItems: 'flex-start', justifyContent: 'center' },
+  detail: { alignItems: 'flex-start' },
 });

@@ -1,4 +1,4 @@
-import { countVerifiedReps, getHoldSecondsLeft, sumCounts } from '@fitness/programs';
+import { countVerifiedReps, getHoldSecondsLeft, listSets, sumCounts, type SessionState } from '@fitness/programs';
 import type { ReactNode } from 'react';
 import { ProgressRing, Text } from '../../../../components';
 import { useSession } from '../../store/SessionStoreContext';
@@ -7,8 +7,16 @@ import { CounterLayout, RING_SIZE, RING_STROKE_WIDTH } from './CounterLayout';
 import { LargeCount } from './LargeCount';
 import { COUNT_COLORS } from './RepCount';
 
+/** Returns "1/2" during the first of an item's two holds, over all its sets and sides. */
+function selectHoldPositionText(state: SessionState): string {
+  const itemSets = listSets(state).filter((set) => set.item === state.currentSet.item);
+  const verifiedCount = countVerifiedReps(itemSets.flatMap((set) => set.reps));
+  const holdNumber = state.phase === 'setComplete' ? verifiedCount : verifiedCount + 1;
+  return `${holdNumber}/${sumCounts(itemSets.flatMap((set) => set.prescribedCounts))}`;
+}
+
 export function HoldCounter({ holdSeconds }: { holdSeconds: number }): ReactNode {
-  const { reps, prescribedCounts } = useSession((state) => state.currentSet);
+  const holdPositionText = useSession(selectHoldPositionText);
   const color = COUNT_COLORS[useSession(selectTrackingTone)];
   const secondsLeft = useSession(({ phase, currentSet, status }) =>
     phase === 'setComplete' ? 0 : (getHoldSecondsLeft(currentSet, status) ?? 0),
@@ -20,7 +28,9 @@ export function HoldCounter({ holdSeconds }: { holdSeconds: number }): ReactNode
       strokeWidth={RING_STROKE_WIDTH}
       color={color}
     >
-      <Text variant="metric30" maxScale={1}>{`${countVerifiedReps(reps)}/${sumCounts(prescribedCounts)}`}</Text>
+      <Text variant="metric30" maxScale={1}>
+        {holdPositionText}
+      </Text>
       <Text variant="caption" size={13} maxScale={1} color="textSecondary">{`${holdSeconds} s hold`}</Text>
     </ProgressRing>
   );

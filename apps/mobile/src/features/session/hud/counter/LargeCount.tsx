@@ -4,12 +4,13 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import { Text } from '../../../../components';
-import { CHARACTER_WIDTH_EM } from '../textFit';
+import { estimateWidthEm } from '../textFit';
 
 const MAX_FONT_SIZE = 168;
 /** Digits are shorter than their font size, so the font can exceed the height of its box. */
 const FONT_SIZE_PER_BOX_HEIGHT = 1.2;
 const UNIT_SCALE = 0.39;
+const MARGIN_EM = 0.04;
 const PULSE = { scale: 1.12, halfDurationMs: 110 };
 
 interface LargeCountProps {
@@ -31,7 +32,7 @@ export function LargeCount({ value, unit, label, color, box, isPulsing }: LargeC
     scale.set(withSequence(withTiming(PULSE.scale, timing), withTiming(1, timing)));
   }, [isPulsing, scale, value]);
 
-  const widthEm = (String(value).length + unit.length * UNIT_SCALE) * CHARACTER_WIDTH_EM;
+  const widthEm = estimateWidthEm(String(value)) + estimateWidthEm(unit) * UNIT_SCALE + MARGIN_EM;
   const fontSize = Math.floor(Math.min(MAX_FONT_SIZE, box.height * FONT_SIZE_PER_BOX_HEIGHT, box.width / widthEm));
   return (
     <Animated.View accessible role="img" aria-label={label} style={[styles.count, { height: fontSize }, pulseStyle]}>
@@ -46,5 +47,5 @@ export function LargeCount({ value, unit, label, color, box, isPulsing }: LargeC
 }
 
 const styles = StyleSheet.create({
-  count: { alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'baseline', gap: 2 },
+  count: { flexDirection: 'row', alignItems: 'baseline' },
 });

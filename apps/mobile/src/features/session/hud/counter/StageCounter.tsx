@@ -3,6 +3,7 @@ import { countStageReps, getPromptedStageIndex, isStageComplete, type SessionSet
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { G, Rect } from 'react-native-svg';
 import { Icon, Text } from '../../../../components';
 import { useTheme } from '../../../../theme';
 import { useSession } from '../../store/SessionStoreContext';
@@ -11,6 +12,7 @@ import { RepCount } from './RepCount';
 
 const BARS_WIDTH = 222;
 const FONT_SIZE = 20;
+const SEGMENTS = { width: 114, height: 20, gap: 3.5, skewOffset: 5 };
 /** A stage with more reps than this has segments that stand for several reps. */
 const MAX_SEGMENT_COUNT = 8;
 
@@ -33,17 +35,35 @@ function StageBar({ set, stageIndex, name }: { set: SessionSet; stageIndex: numb
   const prescribedCount = set.prescribedCounts[stageIndex] ?? 0;
   const segmentCount = Math.max(1, Math.min(prescribedCount, MAX_SEGMENT_COUNT));
   const filledCount = prescribedCount === 0 ? 1 : Math.floor((verifiedCount * segmentCount) / prescribedCount);
-  const filledStyle = { backgroundColor: colors[fill], borderColor: colors[fill] };
-  const emptyStyle = { backgroundColor: colors.surfaceRaised, borderColor: colors[outline] };
+  const pitch = (SEGMENTS.width - SEGMENTS.skewOffset) / segmentCount;
+  const filledColors = { fill: colors[fill], stroke: colors[fill] };
+  const emptyColors = { fill: colors.surfaceRaised, stroke: colors[outline] };
   return (
     <View accessible role="img" aria-label={`${name}: ${verifiedCount} of ${prescribedCount}`} style={styles.bar}>
       <Text variant="statement" size={FONT_SIZE} maxScale={1} color={label} numberOfLines={1} style={styles.name}>
         {name}
       </Text>
       <View style={styles.segments}>
-        {Array.from({ length: segmentCount }, (_, index) => (
-          <View key={index} style={[styles.segment, index < filledCount ? filledStyle : emptyStyle]} />
-        ))}
+        <Svg
+          width="100%"
+          height={SEGMENTS.height}
+          viewBox={`0 0 ${SEGMENTS.width} ${SEGMENTS.height}`}
+          preserveAspectRatio="none"
+        >
+          <G transform={`translate(${SEGMENTS.skewOffset} 0) skewX(-12)`}>
+            {Array.from({ length: segmentCount }, (_, index) => (
+              <Rect
+                key={index}
+                x={index * pitch}
+                y={1}
+                width={pitch - SEGMENTS.gap}
+                height={SEGMENTS.height - 2}
+                rx={3}
+                {...(index < filledCount ? filledColors : emptyColors)}
+              />
+            ))}
+          </G>
+        </Svg>
       </View>
       <View style={styles.count}>
         {prescribedCount === 0 ? (
@@ -67,9 +87,15 @@ export function StageCounter(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 26, flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
+  bar: {
+    width: BARS_WIDTH,
+    maxWidth: '100%',
+    height: 26,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xxs,
+  },
   name: { width: 84 },
-  segments: { flex: 1, flexDirection: 'row', gap: 3 },
-  segment: { flex: 1, height: 18, borderWidth: 1, borderRadius: 3, transform: [{ skewX: '-12deg' }] },
+  segments: { flex: 1 },
   count: { minWidth: 16, alignItems: 'flex-end' },
 });

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   surface: { padding: 0 },
   content: { flexGrow: 1, padding: SPACING.md, paddingBottom: 0, gap: SPACING.xs },
   row: { flexDirection: 'row' },
-  column: { flex: 1 },
+  column: { flex: 1.9 },
   texts: { gap: 2 },
-  figure: { flex: 1, minHeight: 120 },
+  figure: { flex: 1, minHeight: 80 },
 });

@@ -25,11 +25,11 @@ export function RestPanel(): ReactNode {
       <Text variant="title" size={isCompact ? 32 : 40} maxScale={1.25}>
         {setIndex === 0 ? movement.name : `Set ${setIndex + 1} of ${setCount}`}
       </Text>
-      <Text variant="heading" size={isCompact ? 22 : 28} maxScale={1.25} color="textSecondary">
+      <Text variant="heading" size={isCompact ? 20 : 28} maxScale={1.25} color="textSecondary">
         {side ? `${SIDE_TEXTS[side]} · ${describePrescription(set)}` : describePrescription(set)}
       </Text>
       {isNewMovement && (
-        <Text variant={isCompact ? 'caption' : 'body'} color="textSecondary">
+        <Text variant={isCompact ? 'caption' : 'body'} maxScale={1.5} color="textSecondary">
           {movement.instructions}
         </Text>
       )}

@@ -23,6 +23,8 @@ function isShowingDistance(state: SessionState): boolean {
 
 function selectLevel(state: SessionState): number {
   const { status, rejection } = state;
+  // `bodySize` covers only the visible landmarks, so it is too small for a body that the frame crops.
+  if (selectHint(state) === 'stepBack' && status.bodySize <= BODY_SIZE_RANGE.max) return MAX_LEVEL;
   if (isShowingDistance(state)) return Math.min(status.bodySize, MAX_LEVEL);
   return rejection && status.phase === 'start' ? rejection.rep.peakGaugeFraction : status.gaugeFraction;
 }

@@ -16,7 +16,9 @@ const CASING_OPACITY = 0.4;
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 function selectSkeletonPose({ frame, status }: SessionState): SkeletonPose | null {
-  return frame && { frame, nearSide: status.nearSide, trackedLandmarks: status.hint ? [] : status.trackedLandmarks };
+  if (!frame) return null;
+  const { hint, nearSide, trackedLandmarks } = status;
+  return hint ? { frame, nearSide: null, trackedLandmarks: [] } : { frame, nearSide, trackedLandmarks };
 }
 
 interface LayerProps extends PathProps {
@@ -39,7 +41,7 @@ export function SkeletonOverlay({ view, isMirrored }: { view: ViewSize; isMirror
   const trackedColor = tone === 'fault' ? colors.warningFill : colors.accent;
   const casing = { stroke: colors.background, strokeOpacity: CASING_OPACITY };
   return (
-    <View aria-hidden testID="skeleton" style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width={view.width} height={view.height}>
         <G fill="none" strokeLinecap="round">
           <Layer paths={paths} name="farBones" stroke={boneColor} strokeOpacity={FAR_SIDE_OPACITY} strokeWidth={3} />

@@ -4,7 +4,7 @@ import type { Landmark, ViewSize } from '@fitness/pose-estimation';
 import type { SessionSet } from '@fitness/programs';
 import type { Placement, Posture } from './postures';
 
-const ZOOM_FACTORS: Partial<Record<Placement, number>> = { tooClose: 1.6, tooFar: 0.5 };
+const ZOOM_FACTORS: Partial<Record<Placement, number>> = { tooClose: 1.45, tooFar: 0.5 };
 const WRONG_VIEW_AZIMUTHS = { side: 85, front: 10 };
 
 /** What the scripted camera sees. `landmarks` is null when the member is out of frame. */
