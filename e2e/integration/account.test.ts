@@ -136,6 +136,18 @@ describe('deleting the account', () => {
     expect([result, appData.account.getState()]).toEqual([{ kind: 'offline' }, { kind: 'ready' }]);
   });
 
+  it('is not reported as done when the sign-in has expired', async () => {
+    const { appData } = await signInNewMember();
+    server.clock.advanceBy(365 * 86_400_000);
+
+    const result = await appData.account.deleteAccount();
+
+    expect([result, appData.account.getState()]).toEqual([
+      { kind: 'failed' },
+      { kind: 'signedOut', reason: 'signInExpired' },
+    ]);
+  });
+
   it('erases the local copy at the next sync when the response was lost', async () => {
     const { appData, member, services } = await signInNewMember();
     const { fetch } = services;

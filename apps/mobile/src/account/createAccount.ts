@@ -41,7 +41,6 @@ export function createAccount({ store, apiClient, signInManager, clock }: Accoun
     if (!member) return { kind: 'failed' };
     const { userId, memberClient } = member;
 
-    store.write((transaction) => updateSyncProgress(transaction, userId, { isDeletionUnconfirmed: true }));
     const result = await memberClient.sendRequest({
       responseSchema: acknowledgementSchema,
       callEndpoint: (client, init) => client.DELETE('/me', init),
@@ -51,7 +50,9 @@ export function createAccount({ store, apiClient, signInManager, clock }: Accoun
       return { kind: 'deleted' };
     }
     // If an earlier request deleted the account, this one's refused tokens have already erased the local copy.
-    return store.read((database) => findUser(database, userId)) ? getRequestFailure(result) : { kind: 'deleted' };
+    if (!store.read((database) => findUser(database, userId))) return { kind: 'deleted' };
+    store.write((transaction) => updateSyncProgress(transaction, userId, { isDeletionUnconfirmed: true }));
+    return getRequestFailure(result);
   }
 
   return {

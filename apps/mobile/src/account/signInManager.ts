@@ -5,6 +5,7 @@ import { openMemberData } from '../data/openMemberData';
 import { readDeviceSettings, updateDeviceSettings } from '../database/deviceSettings';
 import { listUserFileNames } from '../database/journal';
 import type { LocalStore } from '../database/LocalStore';
+import { listOutboxItems } from '../database/repositories/outbox';
 import { getSyncProgress, updateSyncProgress } from '../database/repositories/syncProgress';
 import { findUser, storeServerProfile } from '../database/repositories/users';
 import type { Services } from '../services/Services';
@@ -61,8 +62,11 @@ export function createSignInManager({ services, store, apiClient, onChange }: Si
 
   async function handleAccessEnded(userId: string, reason: SignOutReason): Promise<void> {
     // When the response to DELETE /me was lost, the refused refresh token is the only sign that it succeeded.
+    // That sign is not proof, so it never erases a record that exists only on this phone.
     const { isDeletionUnconfirmed } = store.read((database) => getSyncProgress(database, userId));
-    await (reason === 'signInExpired' && isDeletionUnconfirmed ? eraseSignedInMember() : endSignIn(reason));
+    const isOutboxEmpty = store.read((database) => listOutboxItems(database, userId)).length === 0;
+    if (reason === 'signInExpired' && isDeletionUnconfirmed && isOutboxEmpty) await eraseSignedInMember();
+    else await endSignIn(reason);
   }
 
   function openMember(credentials: Credentials): void {

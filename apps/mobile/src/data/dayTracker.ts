@@ -1,4 +1,4 @@
-import { addDays, getEpochMsInProgramDay } from '@fitness/programs';
+import { addDays, getEpochMsInProgramDay, type DayBoundary, type IsoDate } from '@fitness/programs';
 import type { MemberStorage } from '../database/LocalStore';
 import type { Unsubscribe } from '../services/subscription';
 import { activateChanges } from './activateChanges';
@@ -20,8 +20,7 @@ export function createDayTracker(storage: MemberStorage, onChange: () => void): 
   let cancelTimer: Unsubscribe | null = null;
   let isStopped = false;
 
-  function scheduleNextRefresh(): void {
-    const { today, dayBoundary } = readCurrentDay(storage);
+  function scheduleNextRefresh(today: IsoDate, dayBoundary: DayBoundary): void {
     const startTime = { hour: dayBoundary.dayStartHour, minute: 0 };
     const boundaryEpochMs = getEpochMsInProgramDay(addDays(today, 1), startTime, dayBoundary);
     cancelTimer?.();
@@ -30,13 +29,13 @@ export function createDayTracker(storage: MemberStorage, onChange: () => void): 
 
   function refreshDay(): void {
     if (isStopped) return;
+    const { today, dayBoundary } = readCurrentDay(storage);
     // After a failed write the previous program and snapshot stay valid, and the next refresh repeats the write.
     attemptSave(() => {
-      const { today } = readCurrentDay(storage);
       if (holds.size === 0) activateChanges(storage, today);
       updateStreakSnapshot(storage, today);
     });
-    scheduleNextRefresh();
+    scheduleNextRefresh(today, dayBoundary);
     onChange();
   }
 

@@ -20,22 +20,26 @@ function removePastTrades(settings: Partial<ProfileSettings>, today: IsoDate): P
   return { ...settings, shiftSchedule: { ...shiftSchedule, flippedDates } };
 }
 
-/** `onEnqueued` is called after each write that the server has to receive. */
-export function createMemberCommands(storage: MemberStorage, onEnqueued: () => void): MemberCommands {
+interface CommandListeners {
+  onSettingsSaved: () => void;
+  onRecordSaved: () => void;
+}
+
+export function createMemberCommands(storage: MemberStorage, listeners: CommandListeners): MemberCommands {
   const { userId, store } = storage;
 
   function submitSettings(changes: Partial<ProfileSettings>): SaveResult {
     return attemptSave(() => {
       const settings = removePastTrades(changes, readCurrentDay(storage).today);
       store.writeMember(userId, (transaction) => enqueueSettings(transaction, userId, settings));
-      onEnqueued();
+      listeners.onSettingsSaved();
     });
   }
 
   function submitRecord(taggedRecord: TaggedRecord): SaveResult {
     return attemptSave(() => {
       saveRecord(storage, taggedRecord);
-      onEnqueued();
+      listeners.onRecordSaved();
     });
   }
 

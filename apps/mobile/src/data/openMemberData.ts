@@ -19,9 +19,13 @@ export function openMemberData(
   const dayTracker = createDayTracker(context, onChange);
   const scheduler = createSyncScheduler(context, { onStateChange: onChange, onDownloaded: dayTracker.refreshDay });
 
+  function startSync(): void {
+    void scheduler.requestSync();
+  }
+
   function refreshAndSync(): void {
     dayTracker.refreshDay();
-    void scheduler.requestSync();
+    startSync();
   }
 
   function getSyncStatus(): SyncStatus {
@@ -38,7 +42,7 @@ export function openMemberData(
   refreshAndSync();
   const subscriptions = [
     connectivity.subscribe((isConnected) => {
-      if (isConnected) void scheduler.requestSync();
+      if (isConnected) startSync();
     }),
     appLifecycle.subscribe((isForeground) => {
       if (isForeground) refreshAndSync();
@@ -48,7 +52,7 @@ export function openMemberData(
   return {
     memberData: {
       ...createMemberQueries(context),
-      ...createMemberCommands(context, refreshAndSync),
+      ...createMemberCommands(context, { onSettingsSaved: refreshAndSync, onRecordSaved: startSync }),
       holdProgramActivation: dayTracker.holdActivation,
       getSyncStatus,
       syncNow: () => scheduler.requestSync({ isForced: true }),

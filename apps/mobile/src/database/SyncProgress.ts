@@ -6,6 +6,6 @@ export interface SyncProgress {
   repairedAt: IsoDateTime | null;
   /** The cursor of the last stored `GET /sync` page. */
   cursor: number;
-  /** True from sending `DELETE /me` until a response shows whether the account still exists. */
+  /** True from a failed `DELETE /me` until a sync or a sign-in shows that the account still exists. */
   isDeletionUnconfirmed: boolean;
 }

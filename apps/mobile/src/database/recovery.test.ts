@@ -85,6 +85,19 @@ it('reports a record as lost when both copies are destroyed', async () => {
   expect(member.getSyncLog().entries).toMatchObject([{ recordId: 'a1', subject: 'forwardBendRange', outcome: 'lost' }]);
 });
 
+it('reports a loss again when the rebuilt database is destroyed before any sync', async () => {
+  const { services } = await closeAppWithPendingAssessment();
+  services.connectivity.setValue(false);
+  damageJournalFiles(services, 'a1');
+  destroyDatabase(services);
+  await launchApp(services);
+  destroyDatabase(services);
+
+  const { member } = await launchApp(services);
+
+  expect(member.getSyncLog().entries).toMatchObject([{ recordId: 'a1', outcome: 'lost' }]);
+});
+
 it('withdraws the report of a loss when the server has the record', async () => {
   const { services, api } = await closeAppWithPendingAssessment();
   api.syncPage.assessments = [ASSESSMENT];
