@@ -4,7 +4,6 @@ import type { RangeMeasurement } from '../ranges';
 import type { RejectionReason } from '../rejectionReasons';
 import { MIN_ATTEMPT_PROGRESS, type FinishedAttempt } from './attempt';
 import { findCompensation, measureMedian } from './conditions';
-import { MAX_FRAME_INTERVAL_MS } from './frameRate';
 import { calculateGaugeFraction } from './gauge';
 import { hasStepped } from './locomotion';
 import { addToQualityTally, calculateQuality, EMPTY_QUALITY_TALLY } from './quality';
@@ -40,9 +39,9 @@ export function judgeAttempt(
   }
 
   // The frames that a slow phone missed could have shown the target or the return.
-  const hasFrameGap = [...samples, endSample].some(({ intervalMs }) => intervalMs > MAX_FRAME_INTERVAL_MS);
-  if (hasFrameGap || hasStepped(firstSample.body, endSample.body)) return null;
-  return { ...fields, isVerified: false, reason };
+  const hasFrameGap = [...samples, endSample].some(({ isAfterFrameGap }) => isAfterFrameGap);
+  const isWalking = reason === 'tooShallow' && hasStepped(firstSample.body, endSample.body);
+  return hasFrameGap || isWalking ? null : { ...fields, isVerified: false, reason };
 }
 
 export function sumTargetPhaseMs(samples: readonly Sample[]): number {

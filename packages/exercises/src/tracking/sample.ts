@@ -28,6 +28,7 @@ export interface Sample extends Reading {
   zone: Zone;
   isVisible: boolean;
   isInPosition: boolean;
+  isAfterFrameGap: boolean;
 }
 
 export function readAngle(

@@ -2,7 +2,7 @@ import type { PoseFrame } from '@fitness/pose-estimation';
 import { isJointVisible } from '../body/skeleton';
 import { countSample } from './countSample';
 import { debounceFault } from './debounce';
-import { appendInterval, isFrameRateLow } from './frameRate';
+import { appendInterval, isAfterFrameGap, isFrameRateLow } from './frameRate';
 import { observeFrame, type Observation } from './observation';
 import { checkPosition, type PositionHint } from './positionCheck';
 import { findZone, listBodies, readAngle, type Sample, type Zone } from './sample';
@@ -62,6 +62,7 @@ function trackObservation(tracker: Tracker, observation: Observation, timestampM
     zone,
     isVisible: requiredJoints.every(isJointVisible),
     isInPosition: positionHint !== 'getIntoPosition',
+    isAfterFrameGap: isAfterFrameGap(tracker.frameIntervalsMs),
   };
 
   const hint = isFrameRateLow(tracker.frameIntervalsMs) ? 'lowFrameRate' : positionHint;
