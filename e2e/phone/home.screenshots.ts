@@ -8,10 +8,11 @@ import {
 import { createCompletedSession, createSamplePainReport } from '../../apps/server/test/support/sampleRecords';
 import type { TestServer } from '../../apps/server/test/support/testServer';
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { captureSmallScreen, captureWhenShown } from './captureSteps';
 import { getField } from './onboardingSteps';
+import { performReps, startSession } from './sessionSteps';
 
 const DAYS_OF_WEEK = [1, 2, 4, 5, 6];
 const SCHEDULE: ShiftSchedule = { pattern: [1, 0, 0], anchorDate: '2027-01-14', dayStartHour: 7, flippedDates: [] };
@@ -81,6 +82,22 @@ test('one day', async ({ phone, server }) => {
   await captureSmallScreen(phone, 'home/done');
 });
 
+test('pending sync', async ({ phone, server }) => {
+  const { account } = await createMemberWithHistory(server);
+  await phone.signIn(account);
+  await startSession(phone);
+  await phone.setConnected(false);
+  await performReps(phone, 3);
+  await phone.relaunch();
+
+  await captureWhenShown(phone, '1 pending sync', 'home/interrupted-offline');
+  await phone.tapButton('Sync now');
+  await phone.page.getByText('No signal').scrollIntoViewIfNeeded();
+  await captureScreen(phone.page, 'home/sync-failed');
+  await phone.relaunch({ textScale: 2 });
+  await captureWhenShown(phone, '1 pending sync', 'home/interrupted-offline-large-text');
+});
+
 test('rest day', async ({ phone, server }) => {
   const { account } = await createMemberWithHistory(server);
   await phone.signIn(account, { epochMs: Date.parse('2027-01-13T14:20:00-08:00') });
@@ -117,6 +134,7 @@ test('program updates', async ({ phone, server }) => {
   await phone.page.getByRole('dialog').waitFor({ state: 'hidden' });
   await phone.page.getByText('Everything is synced').scrollIntoViewIfNeeded();
   await captureScreen(phone.page, 'home/over-time-limit');
+  await phone.page.getByText('Thu, Jan 14').scrollIntoViewIfNeeded();
 
   await createTestProgram(server, account.member, { items: [SQUAT, { exerciseId: 'futureExercise' }] });
   await triggerSync(phone);
@@ -147,7 +165,7 @@ test('loading', async ({ phone, server }) => {
   await getField(phone, 'Password').fill(password);
   await phone.tapButton('Sign in');
 
-  await test.expect(phone.page.getByRole('progressbar', { name: 'Loading your program' })).toHaveCSS('opacity', '1');
+  await expect(phone.page.getByRole('progressbar', { name: 'Loading your program' })).toHaveCSS('opacity', '1');
   await captureScreen(phone.page, 'home/loading');
 });
 

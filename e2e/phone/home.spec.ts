@@ -17,3 +17,17 @@ test('"Check again" downloads a newly assigned program', async ({ phone, server 
 
   await expect(phone.page.getByRole('button', { name: 'Squat, 2 × 8' })).toBeVisible();
 });
+
+test('the demonstration of a tapped exercise moves', async ({ phone, server }) => {
+  const account = await createSignedInMember(server);
+  await createTestProgram(server, account.member);
+  await phone.page.emulateMedia({ reducedMotion: 'no-preference' });
+  await phone.signIn(account);
+  await phone.tapButton(/^Squat/);
+  const figure = phone.page.getByRole('dialog').locator('svg[preserveAspectRatio="xMidYMax"]');
+  const targetPoseMarkup = await figure.innerHTML();
+
+  await phone.advanceClock(800);
+
+  await expect.poll(() => figure.innerHTML()).not.toBe(targetPoseMarkup);
+});

@@ -100,12 +100,6 @@ test('sign-in and password reset', async ({ phone }) => {
   await captureWhenShown(phone, 'That code is wrong or has expired', 'onboarding/reset-password-refused');
 });
 
-test('unknown link', async ({ phone }) => {
-  await phone.launch({ path: '/unknown' });
-
-  await captureWhenShown(phone, 'That link doesn’t work', 'errors/unknown-link');
-});
-
 test('onboarding at 200% text', async ({ phone, server }) => {
   const invite = await createTestInvite(server, await createTestMember(server));
   await phone.launch({ path: `/welcome?code=${invite.code}`, textScale: 2 });

@@ -22,8 +22,9 @@ export function AppProviders({ createServices, children }: AppProvidersProps): R
   const [startup, setStartup] = useState<StartupState>({ kind: 'loading' });
 
   const startApp = useCallback(() => {
-    Promise.all([createServices(), loadAsync(FONT_ASSETS)])
-      .then(([services]) => setStartup({ kind: 'ready', services }))
+    loadAsync(FONT_ASSETS)
+      .then(createServices)
+      .then((services) => setStartup({ kind: 'ready', services }))
       .catch((error: unknown) => {
         console.error('Failed to create the services or to load the fonts', error);
         setStartup({ kind: 'failed' });

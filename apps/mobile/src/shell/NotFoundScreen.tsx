@@ -9,8 +9,8 @@ export function NotFoundScreen(): ReactNode {
     <StateScreen
       header={<Wordmark />}
       icon={Unlink}
-      title="That link doesn’t work"
-      description="It doesn’t lead to anything in this version of the app."
+      title={'That link\ndoesn’t work'}
+      description="It may be incomplete, or meant for a newer version of the app."
       footer={<Button label="Continue" onPress={() => goBack(firstScreenPath)} />}
     />
   );

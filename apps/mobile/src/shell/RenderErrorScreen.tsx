@@ -16,7 +16,7 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
         header={<Wordmark />}
         icon={TriangleAlert}
         iconColor="warning"
-        title="Something went wrong"
+        title={'Something\nwent wrong'}
         description="That screen stopped working. Your saved sessions are safe. If it keeps happening, update the app."
         footer={<Button label="Start over" icon={RefreshCw} onPress={() => void retry()} />}
       />

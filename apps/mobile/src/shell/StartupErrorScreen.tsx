@@ -20,7 +20,7 @@ export function StartupErrorScreen({ onRetry }: { onRetry: () => void }): ReactN
             header={<Wordmark />}
             icon={HardDrive}
             iconColor="warning"
-            title="The app couldn’t start"
+            title={'The app\ncouldn’t start'}
             description="It couldn’t open its storage on this phone. That usually means the phone is out of space."
             footer={<Button label="Try again" icon={RefreshCw} onPress={onRetry} />}
           >

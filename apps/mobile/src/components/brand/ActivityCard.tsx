@@ -57,7 +57,9 @@ export function ActivityCard({
       </View>
       <Spacer />
       <View accessible style={styles.metric}>
-        <Text variant="metric76">{value}</Text>
+        <Text variant="metric76" style={styles.value}>
+          {value}
+        </Text>
         <Text variant="section" color="textSecondary">
           {unit}
         </Text>
@@ -79,5 +81,6 @@ const styles = StyleSheet.create({
   titles: { marginVertical: SPACING.xxs, gap: SPACING.xxs },
   titlesBesideIllustration: { width: 134 },
   metric: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
+  value: { fontVariant: ['proportional-nums'] },
   caption: { marginTop: -3 },
 });

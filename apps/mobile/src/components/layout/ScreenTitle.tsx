@@ -23,7 +23,7 @@ export function ScreenTitle({ title, overline, description, trailing }: ScreenTi
               {overline}
             </Text>
           )}
-          <Text role="heading" variant="title">
+          <Text role="heading" aria-level={1} variant="title">
             {title}
           </Text>
         </View>
