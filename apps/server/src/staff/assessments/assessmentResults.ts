@@ -6,7 +6,7 @@ import { assessments } from '../../database/schema';
 
 type AssessmentRow = typeof assessments.$inferSelect;
 
-function toAssessmentResult(row: AssessmentRow, earlierRows: AssessmentRow[]): AssessmentResult {
+function convertAssessmentRow(row: AssessmentRow, earlierRows: AssessmentRow[]): AssessmentResult {
   const earlierMetrics = earlierRows.filter(({ typeId }) => typeId === row.typeId).flatMap(({ metrics }) => metrics);
   return {
     id: row.id,
@@ -33,6 +33,6 @@ export async function listAssessmentResults(
     .orderBy(assessments.createdAt, assessments.revision);
   const rowsByMember = groupBy(allRows, (row) => row.memberId);
   return mapValues(rowsByMember, (rows) =>
-    rows.map((row, index) => toAssessmentResult(row, rows.slice(0, index))).reverse(),
+    rows.map((row, index) => convertAssessmentRow(row, rows.slice(0, index))).reverse(),
   );
 }

@@ -3,7 +3,7 @@ import { and, inArray, isNull, sql } from 'drizzle-orm';
 import { activitySummaries, assessmentTasks, invites, painReports } from '../../database/schema';
 import { convertPainReportRow } from '../../painReports/painReportQueries';
 import { listAssessmentResults } from '../assessments/assessmentResults';
-import { requireMembers, toMemberSummary } from '../members/memberQueries';
+import { requireMembers, convertMemberRow } from '../members/memberQueries';
 import { getPageBounds } from '../sqlFragments';
 import type { StaffContext } from '../StaffContext';
 import { refreshSummaries } from '../summaries/summaryService';
@@ -78,7 +78,7 @@ export async function listAttentionItems(context: StaffContext, query: PageNumbe
   const [members, subjects] = await Promise.all([requireMembers(context, memberIds), loadSubjects(context, memberIds)]);
   const items = flags.map((flag) => {
     const member = members.find(({ id }) => id === flag.memberId);
-    return member && createItem(flag, toMemberSummary(member), subjects);
+    return member && createItem(flag, convertMemberRow(member), subjects);
   });
   return { items: items.filter((item) => item !== undefined), totalCount: allFlags.length };
 }

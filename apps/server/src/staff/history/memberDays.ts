@@ -12,7 +12,7 @@ import type { StaffContext } from '../StaffContext';
 import { loadMemberDate } from './memberDates';
 import { loadTrainingHistories } from './trainingHistories';
 
-export function toDayMark({ date, status }: ProgramDay, history: TrainingHistory): DayMark {
+export function createDayMark({ date, status }: ProgramDay, history: TrainingHistory): DayMark {
   return { date, status, hasPainStop: history.painReports.some((report) => report.programDate === date) };
 }
 
@@ -33,7 +33,7 @@ export async function listMemberDays(
 
   const { history, timeZone } = owner;
   return listProgramDays(history, range, getMemberDate(history, now.getTime(), timeZone)).map((day) => ({
-    ...toDayMark(day, history),
+    ...createDayMark(day, history),
     isOnShift: day.isOnShift,
     programVersion: day.program?.version ?? null,
     entries: day.entries.map(({ exercise, side, repsPrescribed, repsVerified, isDone }) => ({

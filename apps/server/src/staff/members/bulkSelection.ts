@@ -1,5 +1,5 @@
 import type { SkippedMember } from '@fitness/api-contract/staff';
-import { toMemberSummary, type Member } from './memberQueries';
+import { convertMemberRow, type Member } from './memberQueries';
 
 /** Splits the members of a bulk action. A deactivated member is always skipped. */
 export function partitionMembers(
@@ -11,7 +11,7 @@ export function partitionMembers(
   for (const member of members) {
     const reason = member.isActive ? findSkipReason(member) : 'Deactivated';
     if (reason === null) eligible.push(member);
-    else skipped.push({ member: toMemberSummary(member), reason });
+    else skipped.push({ member: convertMemberRow(member), reason });
   }
   return { eligible, skipped };
 }

@@ -20,7 +20,7 @@ export const memberSummaryColumns = {
   email: members.email,
 };
 
-export function toMemberSummary({ id, name, employeeId, station, shift, email }: Member): MemberSummary {
+export function convertMemberRow({ id, name, employeeId, station, shift, email }: Member): MemberSummary {
   return { id, name, employeeId, station, shift, email };
 }
 

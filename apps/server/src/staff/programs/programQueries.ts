@@ -8,18 +8,18 @@ import type { StaffContext } from '../StaffContext';
 
 type ProgramRow = typeof programs.$inferSelect;
 
-function toPrescribedItems({ items }: ProgramRow): PrescribedItem[] {
+function listPrescribedItems({ items }: ProgramRow): PrescribedItem[] {
   return items.flatMap(({ exerciseId, ...item }) =>
     isExerciseId(exerciseId) ? [{ ...omit(item, ['order']), exerciseId }] : [],
   );
 }
 
-export function toProgramVersion(row: ProgramRow): ProgramVersion {
+export function convertVersionRow(row: ProgramRow): ProgramVersion {
   const { name, focusAreas, version, activeFrom, publishedByName } = row;
   return {
     name,
     focusAreas,
-    items: toPrescribedItems(row),
+    items: listPrescribedItems(row),
     version,
     activeFrom,
     publishedByName,
@@ -34,7 +34,7 @@ export async function listProgramVersions(database: Queryable, memberId: string)
     .from(programs)
     .where(eq(programs.memberId, memberId))
     .orderBy(desc(programs.version));
-  return rows.map(toProgramVersion);
+  return rows.map(convertVersionRow);
 }
 
 function isDraftOf(staffId: string, memberId: string): SQL | undefined {

@@ -18,7 +18,7 @@ import { hasProgram } from '../roster/rosterExpressions';
 import { ROWS_PER_STATEMENT } from '../sqlFragments';
 import type { StaffContext } from '../StaffContext';
 import { requireTemplate } from '../templates/templateService';
-import { deleteDraft, listProgramVersions, toProgramVersion } from './programQueries';
+import { deleteDraft, listProgramVersions, convertVersionRow } from './programQueries';
 import { assertValidProgram, isShiftScheduleMissing } from './programRules';
 
 function createProgramRow(
@@ -63,7 +63,7 @@ export async function publishProgram(
     }
     const row = createProgramRow(context, input, { memberId, version: (newest?.version ?? 0) + 1, activeFrom });
     await deleteDraft(transaction, context.staff.id, memberId);
-    return toProgramVersion(getOnlyRow(await transaction.insert(programs).values(row).returning()));
+    return convertVersionRow(getOnlyRow(await transaction.insert(programs).values(row).returning()));
   });
 }
 

@@ -41,7 +41,7 @@ function anonymizeFraction(fraction: number | null, memberCount: number): number
   return Math.round(fraction * ROUNDING_STEP_COUNT) / ROUNDING_STEP_COUNT;
 }
 
-function toReportWeek(week: DateRange, totals: WeekTotals | undefined): ReportWeek {
+function createReportWeek(week: DateRange, totals: WeekTotals | undefined): ReportWeek {
   if (!totals) return { ...week, participation: null, adherence: null };
   return {
     ...week,
@@ -58,6 +58,6 @@ export async function getDepartmentReport(context: StaffContext): Promise<Depart
   const totalsByStartDate = keyBy(await listWeekTotals(context, weeks), (totals) => totals.startDate);
   return {
     departmentName: context.staff.department.name,
-    weeks: weeks.map((week) => toReportWeek(week, totalsByStartDate[week.startDate])),
+    weeks: weeks.map((week) => createReportWeek(week, totalsByStartDate[week.startDate])),
   };
 }

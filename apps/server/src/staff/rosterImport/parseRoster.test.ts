@@ -59,6 +59,10 @@ describe('CSV', () => {
     expect((await parseCsv(`Name\n${name}`)).entries).toMatchObject([{ member: { name } }]);
   });
 
+  it('reads a single column that is followed by semicolons', async () => {
+    expect((await parseCsv('Name;\nAlex Sample;')).entries).toMatchObject([{ member: { name: 'Alex Sample' } }]);
+  });
+
   it('reports the columns that it ignores', async () => {
     expect((await parseCsv('Rank,Name\nCaptain,Alex Sample')).ignoredColumns).toEqual(['Rank']);
   });
@@ -129,6 +133,7 @@ it.each([
   ['old .xls format', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['damaged', Buffer.from('PK\x03\x04 truncated')],
   ['larger than 5 MB', Buffer.alloc(5 * 1024 * 1024 + 1)],
+  ['counting empty ones', Buffer.from(`Name${'\n'.repeat(100_001)}Alex`)],
   ['more than 20,000 rows', Buffer.from(`Name${'\nAlex'.repeat(20_001)}`)],
   [
     'Row 3 starts a second table',

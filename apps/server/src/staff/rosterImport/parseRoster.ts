@@ -34,8 +34,9 @@ export interface ParsedRoster {
 
 async function readWorksheets(file: Buffer): Promise<Worksheet[]> {
   if (file.length === 0) throw new RosterFileError('The file is empty.');
-  if (file.length > MAX_ROSTER_FILE_BYTES)
+  if (file.length > MAX_ROSTER_FILE_BYTES) {
     throw new RosterFileError('The file is larger than 5 MB. Split it into smaller files.');
+  }
 
   const signature = file.toString('hex', 0, 4);
   if (signature === COMPOUND_FILE_SIGNATURE) {
@@ -72,8 +73,9 @@ function selectTable(worksheets: Worksheet[]): Worksheet & { header: Header } {
     );
   }
   const duplicateHeading = findDuplicateHeading(table.header);
-  if (duplicateHeading)
+  if (duplicateHeading) {
     throw new RosterFileError(`Two columns are headed "${duplicateHeading}". Rename or remove one.`);
+  }
   return table;
 }
 
@@ -88,8 +90,9 @@ function listDataRows(rows: string[][], header: Header): { cells: string[]; rowN
     .slice(header.rowIndex + 1)
     .filter(({ cells }) => cells.some((cell) => cell !== '') && !isRepeatedHeader(cells, header));
   if (dataRows.length === 0) throw new RosterFileError('The file has no members below its header row.');
-  if (dataRows.length > MAX_ROSTER_ROWS)
+  if (dataRows.length > MAX_ROSTER_ROWS) {
     throw new RosterFileError('The file has more than 20,000 rows. Split it into smaller files.');
+  }
   const secondHeader = dataRows.find(({ cells }) => isHeaderRow(cells));
   if (secondHeader) {
     throw new RosterFileError(

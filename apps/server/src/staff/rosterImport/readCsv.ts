@@ -1,22 +1,22 @@
 import { isUtf8 } from 'node:buffer';
+import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { findHeader, HEADER_SEARCH_ROW_COUNT } from './header';
 import { RosterFileError } from './RosterFileError';
+import { assertSheetLength, MAX_SHEET_ROWS } from './sheetLength';
 
-const DELIMITERS = [',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'] as const;
 
 // Papa Parse guesses from the field counts of the first rows, which a title above the header distorts.
 function selectDelimiter(text: string): string {
-  const countKnownHeadings = (delimiter: string): number => {
+  const countHeaderColumns = (delimiter: string): number => {
     const { data } = Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
-    return findHeader(data)?.columnIndexes.size ?? 0;
+    return findHeader(data)?.headings.length ?? 0;
   };
-  return DELIMITERS.reduce((best, delimiter) =>
-    countKnownHeadings(delimiter) > countKnownHeadings(best) ? delimiter : best,
-  );
+  return maxBy(DELIMITERS, countHeaderColumns);
 }
 
-/** Some exports end each row but the header with a delimiter. In only some rows, it indicates an unquoted delimiter. */
+/** Some exports end every data row with a delimiter. An extra cell in only some rows means shifted values. */
 function removeTrailingDelimiters(rows: string[][]): string[][] {
   const header = findHeader(rows);
   if (!header) return rows;
@@ -32,7 +32,11 @@ export function readCsvRows(bytes: Uint8Array): string[][] {
     throw new RosterFileError('The file is not UTF-8 text. Save it as "CSV UTF-8" or as an Excel workbook (.xlsx).');
   }
   const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: selectDelimiter(text) });
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter: selectDelimiter(text),
+    preview: MAX_SHEET_ROWS + 1,
+  });
+  assertSheetLength(data);
   const [quoteError] = errors;
   if (quoteError) {
     const rowNumber = (quoteError.row ?? 0) + 1;

@@ -14,7 +14,7 @@ import {
 } from '@fitness/programs';
 import { chunk, groupBy } from 'es-toolkit';
 import type { activitySummaries, weeklyActivity } from '../../database/schema';
-import { toDayMark } from '../history/memberDays';
+import { createDayMark } from '../history/memberDays';
 import { findInactiveSinceDate, findRejectedReps } from './activityFlags';
 import type { StaleMember } from './summaryQueries';
 
@@ -58,7 +58,7 @@ export function summarizeActivity(
     qualityTrend: chunk(summaryDays, DAYS_PER_WEEK).flatMap(
       (weekDays) => calculateMeanQuality(listResults(weekDays)) ?? [],
     ),
-    recentDays: days.slice(-DAYS_PER_WEEK).map((day) => toDayMark(day, history)),
+    recentDays: days.slice(-DAYS_PER_WEEK).map((day) => createDayMark(day, history)),
     inactiveSinceDate: hasAccess
       ? findInactiveSinceDate(history, { today, lastSessionDate, reviewDate: member.inactivityReviewDate })
       : null,

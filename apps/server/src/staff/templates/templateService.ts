@@ -8,14 +8,14 @@ import { requireRow } from '../requireRow';
 import type { StaffContext } from '../StaffContext';
 import { STARTER_TEMPLATES } from './starterTemplates';
 
-function toTemplate({ id, content, version }: typeof programTemplates.$inferSelect): Template {
+function convertTemplateRow({ id, content, version }: typeof programTemplates.$inferSelect): Template {
   return { ...content, id, version, isStarter: false };
 }
 
 /** Returns the starters, then the department's own templates by name. */
 export async function listTemplates({ database, departmentId }: StaffContext): Promise<Template[]> {
   const rows = await database.select().from(programTemplates).where(eq(programTemplates.departmentId, departmentId));
-  return [...STARTER_TEMPLATES, ...sortBy(rows.map(toTemplate), [(template) => template.name.toLowerCase()])];
+  return [...STARTER_TEMPLATES, ...sortBy(rows.map(convertTemplateRow), [(template) => template.name.toLowerCase()])];
 }
 
 export async function requireTemplate(context: StaffContext, templateId: string): Promise<Template> {
@@ -28,7 +28,9 @@ export async function createTemplate(
   content: ProgramContent,
 ): Promise<Template> {
   assertValidProgram(content);
-  return toTemplate(requireRow(await database.insert(programTemplates).values({ departmentId, content }).returning()));
+  return convertTemplateRow(
+    requireRow(await database.insert(programTemplates).values({ departmentId, content }).returning()),
+  );
 }
 
 export async function updateTemplate(
@@ -44,7 +46,7 @@ export async function updateTemplate(
     .where(and(eq(programTemplates.id, templateId), eq(programTemplates.version, baseVersion)))
     .returning();
   if (!row) throw new ApiError(409, 'versionConflict', 'Another clinician saved this template while you were editing.');
-  return toTemplate(row);
+  return convertTemplateRow(row);
 }
 
 export async function deleteTemplate(context: StaffContext, templateId: string): Promise<void> {
