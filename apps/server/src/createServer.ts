@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { MAX_BODY_BYTES } from '@fitness/api-contract';
 import fastify, { LogController } from 'fastify';
@@ -6,6 +5,7 @@ import type { Dependencies } from './dependencies';
 import { ApiError } from './http/ApiError';
 import { handleClientError, handleError } from './http/errorHandling';
 import { openApiOptions } from './http/openApi';
+import { addSecurityHeaders } from './http/securityHeaders';
 import type { ArkTypeProvider, Server } from './http/server';
 import { compileValidator } from './http/validation';
 import { addRequestLogging, createLoggerOptions } from './logging/requestLogging';
@@ -37,13 +37,8 @@ export function createServer(dependencies: Dependencies): Server {
     throw new ApiError(404, 'notFound');
   });
   addRequestLogging(server);
-  server.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
-  });
+  addSecurityHeaders(server, config);
 
-  const upgradeInsecureRequests = config.publicUrl.startsWith('https:') ? [] : null;
-  server.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests } } });
   server.register(swagger, openApiOptions);
   server.register(registerRoutes, dependencies);
   return server;

@@ -1,9 +1,12 @@
 import { MAX_BODY_DEPTH, MAX_KEYS_PER_OBJECT } from '@fitness/api-contract';
-import { type, type ArkError, type Type } from 'arktype';
+import { scope, type, type ArkError, type Type } from 'arktype';
 import type { FastifySchemaCompiler } from 'fastify';
 import { ApiError } from './ApiError';
 
 const MAX_REPORTED_PROBLEMS = 5;
+
+// By default arktype copies its input before it drops a key or normalises a value, which a request does not need.
+const inPlaceScope = scope({}, { clone: false });
 
 interface Problem {
   path: readonly PropertyKey[];
@@ -53,7 +56,7 @@ function formatPath(path: Problem['path'], declaredKeys: Set<PropertyKey>): stri
 
 /** Validates one part of a request, and drops the keys that `schema` does not declare. */
 export const compileValidator: FastifySchemaCompiler<Type> = ({ schema, httpPart }) => {
-  const validate = schema.onDeepUndeclaredKey('delete');
+  const validate = inPlaceScope.type(schema.onDeepUndeclaredKey('delete'));
   const declaredKeys = new Set([...schema.select('required'), ...schema.select('optional')].map(({ key }) => key));
 
   function createRefusal(problems: Problem[]): { error: ApiError } {
