@@ -13,7 +13,8 @@ export default defineConfig({
         codeSplitting: {
           groups: [
             { name: 'react', test: /node_modules[\\/](react|react-dom|react-router)[\\/]/ },
-            { name: 'libraries', test: /node_modules[\\/](@mantine|@hello-pangea|luxon)[\\/]/ },
+            { name: 'mantine', test: /node_modules[\\/]@mantine[\\/]/ },
+            { name: 'dragAndDrop', test: /node_modules[\\/]@hello-pangea[\\/]/ },
           ],
         },
       },

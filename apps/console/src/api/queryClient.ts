@@ -1,4 +1,5 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { showErrorToast } from '../components/toasts';
 import { api, hasErrorCode } from './api';
 
 export const currentStaffQuery = api.queryOptions('get', '/staff/me');
@@ -16,6 +17,9 @@ export const queryClient = new QueryClient({
   queryCache: new QueryCache({
     onError: (error, query) => {
       if (query.queryKey !== currentStaffQuery.queryKey) handleExpiredSignIn(error);
+      if (query.state.data !== undefined && !hasErrorCode(error, 'unauthenticated')) {
+        showErrorToast({ message: "Couldn't refresh this page. What you see may be out of date." });
+      }
     },
   }),
   mutationCache: new MutationCache({

@@ -8,6 +8,9 @@ export interface DialogProps {
   children: ReactNode;
 }
 
+// SignInGuard hides the layout when a sign-in expires. A portal outside the layout would stay visible.
+const PORTAL_PROPS = { target: 'main#main' };
+
 /** A modal that is open while it is mounted, so that its state starts fresh each time. */
 export function Dialog({ title, width = 520, onClose, children }: DialogProps): ReactNode {
   const [opener] = useState(document.activeElement);
@@ -23,14 +26,14 @@ export function Dialog({ title, width = 520, onClose, children }: DialogProps): 
       opened
       onClose={onClose}
       size={width}
-      radius="xl"
       padding="xl"
+      portalProps={PORTAL_PROPS}
       returnFocus={false}
       centered
       data-screen-only
     >
       <Modal.Overlay bg="var(--color-scrim)" />
-      <Modal.Content>
+      <Modal.Content radius="xl">
         <Modal.Header role="presentation" pb="sm">
           <Modal.Title>{title}</Modal.Title>
           <Modal.CloseButton aria-label="Close" size={44} iconSize={24} radius="md" />

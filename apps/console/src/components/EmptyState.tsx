@@ -20,7 +20,7 @@ export function EmptyState({ icon: Icon, tone = 'neutral', title, description, c
       <Text size="lg" fw={600}>
         {title}
       </Text>
-      <Text c="dimmed" maw={440}>
+      <Text c="dimmed" maw={440} style={{ textWrap: 'balance' }}>
         {description}
       </Text>
       {children && (

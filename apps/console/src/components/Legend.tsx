@@ -8,7 +8,7 @@ export interface LegendEntry {
 
 export function Legend({ entries }: { entries: readonly LegendEntry[] }): ReactNode {
   return (
-    <Group gap="4px 20px" mih={44}>
+    <Group gap="4px 20px" py="sm">
       {entries.map(({ label, symbol }) => (
         <Group key={label} gap="xs">
           {symbol}

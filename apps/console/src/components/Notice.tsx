@@ -19,7 +19,15 @@ export function Notice({
   children,
 }: NoticeProps): ReactNode {
   return (
-    <Group role={tone === 'warning' ? 'alert' : 'status'} gap="sm" px="md" py="sm" bdrs="md" style={TONE_STYLES[tone]}>
+    <Group
+      role={tone === 'warning' ? 'alert' : 'status'}
+      gap="sm"
+      px="md"
+      py="sm"
+      bdrs="md"
+      style={TONE_STYLES[tone]}
+      data-notice
+    >
       <Icon size={20} />
       <Box flex="1 1 12rem">
         <Text fw={600}>{title}</Text>

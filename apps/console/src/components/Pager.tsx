@@ -19,7 +19,7 @@ export function Pager({ page, pageSize, totalCount, onChange }: PagerProps): Rea
 
   if (pageCount === 1) return null;
   return (
-    <Group gap={0} justify="end" wrap="nowrap">
+    <Group gap={0} justify="end" ml="auto" wrap="nowrap">
       <Text size="sm" c="dimmed" mr={4} aria-live="polite">
         Page {page} of {pageCount}
       </Text>

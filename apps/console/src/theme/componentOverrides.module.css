@@ -23,6 +23,7 @@
 
 .button {
   flex-shrink: 0;
+  min-width: 5.5rem;
   height: 3rem;
   padding-inline: 1.125rem;
   font-family: var(--mantine-font-family-headings);
@@ -32,12 +33,17 @@
   text-transform: uppercase;
 
   &[data-variant^='text'] {
+    min-width: 0;
     height: 2.75rem;
     padding-inline: 0.625rem;
     font: 600 0.9375rem var(--mantine-font-family);
     letter-spacing: 0;
     text-transform: none;
   }
+}
+
+[data-notice] .button[data-variant='secondary']:not(:hover) {
+  background: var(--color-surface);
 }
 
 .buttonLabel {
@@ -78,6 +84,10 @@
     box-shadow: 0 0 0 1px var(--color-warning);
   }
 
+  &::placeholder {
+    font-weight: 400;
+  }
+
   &:is(textarea) {
     padding-block: 0.75rem;
   }
@@ -106,7 +116,7 @@
   }
 }
 
-.choiceInput:not(:checked, [data-indeterminate]) {
+.choiceInput:not(:checked, [data-checked], [data-indeterminate]) {
   border: 1.5px solid var(--color-outline);
   background: none;
 }
@@ -143,6 +153,7 @@
   min-width: 2.75rem;
   height: 3rem;
   padding-inline: 0.5rem;
+  border: none;
   border-radius: 0.75rem;
   background: var(--color-surface-raised);
 }

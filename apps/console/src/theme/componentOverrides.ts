@@ -7,6 +7,7 @@ import {
   Menu,
   Modal,
   Radio,
+  RadioIndicator,
   SegmentedControl,
   Text,
   Title,
@@ -43,6 +44,10 @@ export const COMPONENT_OVERRIDES: MantineThemeComponents = {
   Radio: Radio.extend({
     defaultProps: { size: 'md', iconColor: 'var(--color-background)' },
     classNames: { ...CHOICE_CLASS_NAMES, radio: classes.choiceInput },
+  }),
+  RadioIndicator: RadioIndicator.extend({
+    defaultProps: { iconColor: 'var(--color-background)' },
+    classNames: { indicator: classes.choiceInput },
   }),
   SegmentedControl: SegmentedControl.extend({
     defaultProps: { withItemsBorders: false },

@@ -26,7 +26,7 @@ export function AssessmentTypeInput({ value, onChange }: AssessmentTypeInputProp
               <Text fz={15} fw={600} lh={1.15} flex={1}>
                 {name}
               </Text>
-              <Radio.Indicator iconColor="var(--color-background)" />
+              <Radio.Indicator />
             </Group>
           </Radio.Card>
         ))}

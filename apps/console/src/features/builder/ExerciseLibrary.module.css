@@ -27,4 +27,8 @@
   overflow-y: auto;
   list-style: none;
   scrollbar-width: thin;
+
+  @media (width < 62em) {
+    grid-template-columns: repeat(auto-fill, minmax(10.5rem, 1fr));
+  }
 }

@@ -46,7 +46,7 @@ export function ExerciseTile({ exercise, isInProgram, onAdd }: ExerciseTileProps
             {exercise.name}
           </Text>
           <Text fz={13} c="dimmed" truncate>
-            {formatFocusAreaList(exercise.focusAreas)}
+            {formatFocusAreaList(exercise.focusAreas.slice(0, 2))}
           </Text>
         </Box>
         <ActionIcon

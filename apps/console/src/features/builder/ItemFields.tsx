@@ -102,7 +102,7 @@ export function ItemFields({ item, onChange }: ItemFieldsProps): ReactNode {
           onChange={(shiftFilter) => onChange({ shiftFilter })}
         />
         {exercise.hasPersonalRange && <PersonalRangeFields item={item} onChange={onChange} />}
-        <HeroCard w={96} h={70} p={4} ml="auto" bdrs={12}>
+        <HeroCard w={96} h={70} p={4} ml="auto" bdrs={12} visibleFrom="xl">
           <Demonstration exercise={exercise} item={hasValidRange ? item : undefined} />
         </HeroCard>
       </Group>

@@ -32,11 +32,11 @@ export function InviteCard({ invite: { code, expiresAt, member } }: { invite: In
           <Text variant="overline" mt="sm">
             Invite code
           </Text>
-          <Text component="code" variant="metric" fz={38} lts="0.06em">
+          <Text component="code" variant="metric" fz={34} lts="0.06em">
             {formatInviteCode(code)}
           </Text>
         </div>
-        <QRCode value={createInviteLink(code)} size={128} flex="none" aria-hidden />
+        <QRCode value={createInviteLink(code)} size={116} flex="none" aria-hidden />
       </Group>
       <Text size="xs" px="md" pb="sm">
         Install the app, then scan this card with your phone's camera or type the code. It expires on {expiryDate}.

@@ -31,17 +31,19 @@ function MemberMetrics({ member }: { member: MemberRecord }): ReactNode {
 export function SummaryTab(): ReactNode {
   const member = useMember();
   const isSetUp = member.account !== null && member.program !== null;
+  const hasUnreviewedPain = member.status === 'painStop';
 
   return (
     <>
       {member.isActive && !isSetUp && <SetupSteps member={member} />}
       {member.account ? (
         <>
+          {hasUnreviewedPain && <PainReportsPanel memberId={member.id} />}
           <MemberMetrics member={member} />
           <AdherenceCalendar member={member} />
-          <SimpleGrid cols={{ base: 1, md: 2 }}>
+          <SimpleGrid cols={{ base: 1, md: hasUnreviewedPain ? 1 : 2 }}>
             <CurrentProgramPanel member={member} />
-            <PainReportsPanel memberId={member.id} />
+            {!hasUnreviewedPain && <PainReportsPanel memberId={member.id} />}
           </SimpleGrid>
         </>
       ) : (

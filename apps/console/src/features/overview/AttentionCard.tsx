@@ -17,6 +17,7 @@ export function AttentionCard({ item }: { item: AttentionItem }): ReactNode {
     <Paper
       component="article"
       aria-label={`${member.name}: ${label}`}
+      flex="1 1 17.5rem"
       radius="lg"
       p={15}
       bd={`1.5px solid ${borderColor}`}

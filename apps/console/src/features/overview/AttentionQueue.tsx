@@ -1,4 +1,4 @@
-import { Group, SimpleGrid, Text, Title } from '@mantine/core';
+import { Group, Text, Title } from '@mantine/core';
 import { CircleCheck } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { Notice } from '../../components/Notice';
@@ -19,7 +19,7 @@ export function AttentionQueue(): ReactNode {
           Needs attention
         </Title>
         <AttentionCount />
-        <Text size="sm" c="dimmed" ml="auto" mr={4}>
+        <Text size="sm" c="dimmed" flex="1 1 auto" ta="right" mr="sm">
           Pain reports first, then oldest
         </Text>
         {itemsQuery.data && (
@@ -38,11 +38,11 @@ export function AttentionQueue(): ReactNode {
               Pain stops, missed days, rejected reps, assessments and expiring codes appear here.
             </Notice>
           ) : (
-            <SimpleGrid cols={{ base: 1, sm: 2, md: 3 }}>
+            <Group align="stretch">
               {items.map((item) => (
                 <AttentionCard key={`${item.member.id}/${item.kind}/${item.subjectId}`} item={item} />
               ))}
-            </SimpleGrid>
+            </Group>
           )
         }
       </QueryResult>

@@ -1,10 +1,9 @@
 import type { MemberProgram, MemberRecord, Template } from '@fitness/api-contract/staff';
 import { Button, Stack, Text } from '@mantine/core';
-import { useSetState } from '@mantine/hooks';
+import { useDisclosure, useSetState } from '@mantine/hooks';
 import { Send } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { api } from '../../api/api';
-import { DialogButton } from '../../components/DialogButton';
 import { Notice } from '../../components/Notice';
 import { PageHeader } from '../../components/PageHeader';
 import { StatusChip } from '../../components/StatusChip';
@@ -31,6 +30,7 @@ export function MemberProgramBuilder({ member, program, initialTemplate }: Membe
   const [input, setInput] = useSetState(
     initialTemplate && savedInput.items.length === 0 ? applyTemplate(savedInput, initialTemplate, program) : savedInput,
   );
+  const [isPublishing, publishDialog] = useDisclosure();
   const saveDraft = api.useMutation('put', '/staff/members/{memberId}/program/draft', {
     onSuccess: () => showSuccessToast('Draft saved. Only you can see it.'),
     onError: showErrorToast,
@@ -40,7 +40,8 @@ export function MemberProgramBuilder({ member, program, initialTemplate }: Membe
   const newestVersion = newest?.version ?? 0;
   const hasUnsavedChanges = describeItemChanges(savedInput.items, input.items).length > 0;
   const isDraft = hasUnsavedChanges || program.draft !== null || !newest;
-  const hasConflict = input.baseVersion !== newestVersion;
+  // While the dialog is open, the newer version can be the one that it has just published.
+  const hasConflict = input.baseVersion !== newestVersion && !isPublishing;
   const isScheduleMissing = !member.shiftSchedule && input.items.some((item) => item.shiftFilter !== null);
 
   return (
@@ -68,21 +69,15 @@ export function MemberProgramBuilder({ member, program, initialTemplate }: Membe
         >
           Save draft
         </Button>
-        <DialogButton
+        <Button
           variant="primary"
           leftSection={<Send size={18} />}
           disabled={!isPublishable(input.items) || hasConflict || isScheduleMissing}
-          renderDialog={(onClose) => (
-            <PublishDialog
-              member={member}
-              input={input}
-              previousItems={findBaseItems(program, input)}
-              onClose={onClose}
-            />
-          )}
+          aria-haspopup="dialog"
+          onClick={publishDialog.open}
         >
           Publish
-        </DialogButton>
+        </Button>
       </PageHeader>
       <Stack>
         {newest && hasConflict && (
@@ -106,6 +101,14 @@ export function MemberProgramBuilder({ member, program, initialTemplate }: Membe
           onChange={(items) => setInput({ items })}
         />
       </Stack>
+      {isPublishing && (
+        <PublishDialog
+          member={member}
+          input={input}
+          previousItems={findBaseItems(program, input)}
+          onClose={publishDialog.close}
+        />
+      )}
       {hasUnsavedChanges && <UnsavedChangesGuard />}
     </>
   );

@@ -29,9 +29,15 @@
 .track {
   display: flex;
   align-items: end;
-  height: 10rem;
+  width: min(100%, 2.125rem);
+  height: 11rem;
+  margin-inline: auto;
   border-radius: 0.5rem;
   background: var(--color-surface-raised);
+
+  @media print {
+    height: 6rem;
+  }
 
   &[data-withheld='true'] {
     border: 1.5px dashed var(--color-divider);

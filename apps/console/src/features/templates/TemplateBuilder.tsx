@@ -1,5 +1,6 @@
 import type { Template } from '@fitness/api-contract/staff';
-import { Stack, Text } from '@mantine/core';
+import { Button, Stack, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { Trash2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';
@@ -38,6 +39,7 @@ export function TemplateBuilder({ template }: { template: Template | undefined }
   const navigate = useNavigate();
   const [baseTemplate, setBaseTemplate] = useState(template);
   const [items, setItems] = useState(template?.items ?? []);
+  const [isSaving, saveDialog] = useDisclosure();
 
   const name = template?.name ?? '';
   const content = {
@@ -49,7 +51,8 @@ export function TemplateBuilder({ template }: { template: Template | undefined }
     baseTemplate && !baseTemplate.isStarter
       ? { templateId: baseTemplate.id, baseVersion: baseTemplate.version }
       : undefined;
-  const hasConflict = template?.version !== baseTemplate?.version;
+  // While the dialog is open, the newer version can be the one that it has just saved.
+  const hasConflict = template?.version !== baseTemplate?.version && !isSaving;
 
   return (
     <>
@@ -66,20 +69,14 @@ export function TemplateBuilder({ template }: { template: Template | undefined }
             Delete
           </DialogButton>
         )}
-        <DialogButton
+        <Button
           variant="primary"
+          aria-haspopup="dialog"
           disabled={!isPublishable(items) || hasConflict}
-          renderDialog={(onClose) => (
-            <SaveTemplateDialog
-              content={content}
-              target={target}
-              onSaved={() => void navigate('/programs', AFTER_SAVE)}
-              onClose={onClose}
-            />
-          )}
+          onClick={saveDialog.open}
         >
           {template?.isStarter ? 'Save as your own' : 'Save template'}
-        </DialogButton>
+        </Button>
       </PageHeader>
       <Stack>
         {template && hasConflict && (
@@ -96,6 +93,14 @@ export function TemplateBuilder({ template }: { template: Template | undefined }
         )}
         <ProgramEditor items={items} previousItems={template?.items} onChange={setItems} />
       </Stack>
+      {isSaving && (
+        <SaveTemplateDialog
+          content={content}
+          target={target}
+          onSaved={() => void navigate('/programs', AFTER_SAVE)}
+          onClose={saveDialog.close}
+        />
+      )}
       {describeItemChanges(template?.items ?? [], items).length > 0 && <UnsavedChangesGuard />}
     </>
   );

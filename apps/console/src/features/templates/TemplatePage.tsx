@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useParams } from 'react-router';
+import { Navigate, useParams } from 'react-router';
 import { api } from '../../api/api';
 import { PageQueryResult } from '../../components/PageQueryResult';
-import { NotFoundPage } from '../../layout/NotFoundPage';
 import { TemplateBuilder } from './TemplateBuilder';
 
 /** Without a `templateId` parameter, the page builds a new template. */
@@ -19,7 +18,11 @@ export function TemplatePage(): ReactNode {
     >
       {(templates) => {
         const template = templates.find(({ id }) => id === templateId);
-        return templateId && !template ? <NotFoundPage /> : <TemplateBuilder key={templateId} template={template} />;
+        return templateId && !template ? (
+          <Navigate to="/programs" replace />
+        ) : (
+          <TemplateBuilder key={templateId} template={template} />
+        );
       }}
     </PageQueryResult>
   );
