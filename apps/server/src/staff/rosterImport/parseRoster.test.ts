@@ -134,6 +134,7 @@ it.each([
   ['damaged', Buffer.from('PK\x03\x04 truncated')],
   ['larger than 5 MB', Buffer.alloc(5 * 1024 * 1024 + 1)],
   ['counting empty ones', Buffer.from(`Name${'\n'.repeat(100_001)}Alex`)],
+  ['more than 16,384 columns', Buffer.from(`Name${','.repeat(16_384)}`)],
   ['more than 20,000 rows', Buffer.from(`Name${'\nAlex'.repeat(20_001)}`)],
   [
     'Row 3 starts a second table',

@@ -3,7 +3,7 @@ import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { findHeader, HEADER_SEARCH_ROW_COUNT } from './header';
 import { RosterFileError } from './RosterFileError';
-import { assertSheetLength, MAX_SHEET_ROWS } from './sheetLength';
+import { assertSheetSize, MAX_SHEET_ROWS } from './sheetSize';
 
 const DELIMITERS = [',', ';', '\t', '|'] as const;
 
@@ -36,7 +36,7 @@ export function readCsvRows(bytes: Uint8Array): string[][] {
     delimiter: selectDelimiter(text),
     preview: MAX_SHEET_ROWS + 1,
   });
-  assertSheetLength(data);
+  assertSheetSize(data);
   const [quoteError] = errors;
   if (quoteError) {
     const rowNumber = (quoteError.row ?? 0) + 1;

@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
 import { formatValue, readXlsx, type Sheet } from 'hucre';
 import { RosterFileError } from './RosterFileError';
-import { assertSheetLength } from './sheetLength';
+import { assertSheetSize } from './sheetSize';
 
 const MAX_UNPACKED_MEGABYTES = 50;
 
@@ -33,7 +33,7 @@ function getCellText(sheet: Sheet, rowIndex: number, columnIndex: number): strin
 }
 
 function convertSheet(sheet: Sheet): Worksheet {
-  assertSheetLength(sheet.rows);
+  assertSheetSize(sheet.rows);
   const rows = sheet.rows.map((cells, rowIndex) =>
     cells.map((_, columnIndex) => getCellText(sheet, rowIndex, columnIndex)),
   );
