@@ -1,5 +1,5 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
-import type { SQLiteBindParams, SQLiteDatabase, SQLiteExecuteSyncResult } from 'expo-sqlite';
+import type { SQLiteBindParams, SQLiteDatabase, SQLiteExecuteSyncResult, SQLiteStatement } from 'expo-sqlite';
 import type { Database } from '../../services/storage';
 
 type QueryResult = Pick<
@@ -13,14 +13,10 @@ type QueryResult = Pick<
  * client that reads every row and finalizes the statement at once.
  */
 export function createFinalizingDatabase(connection: SQLiteDatabase): Database {
-  function executeQuery(
-    source: string,
-    parameters: SQLiteBindParams,
-    method: 'executeSync' | 'executeForRawResultSync',
-  ): QueryResult {
+  function executeQuery(source: string, execute: (statement: SQLiteStatement) => QueryResult): QueryResult {
     const statement = connection.prepareSync(source);
     try {
-      const result = statement[method](parameters);
+      const result = execute(statement);
       const { changes, lastInsertRowId } = result;
       const rows = result.getAllSync();
       return { changes, lastInsertRowId, getAllSync: () => rows, getFirstSync: () => rows[0] };
@@ -31,9 +27,10 @@ export function createFinalizingDatabase(connection: SQLiteDatabase): Database {
 
   const client = {
     prepareSync: (source: string) => ({
-      executeSync: (parameters: SQLiteBindParams) => executeQuery(source, parameters, 'executeSync'),
+      executeSync: (parameters: SQLiteBindParams) =>
+        executeQuery(source, (statement) => statement.executeSync(parameters)),
       executeForRawResultSync: (parameters: SQLiteBindParams) =>
-        executeQuery(source, parameters, 'executeForRawResultSync'),
+        executeQuery(source, (statement) => statement.executeForRawResultSync(parameters)),
     }),
   };
   return drizzle(client as SQLiteDatabase);

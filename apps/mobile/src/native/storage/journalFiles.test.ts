@@ -13,6 +13,10 @@ vi.mock('expo-file-system', () => {
     constructor(parent, name) {
       this.path = `${parent.path}/${name}`;
     }
+
+    get exists() {
+      return disk.contents.has(this.path);
+    }
   }
 
   class Directory extends Entry {
@@ -25,10 +29,6 @@ vi.mock('expo-file-system', () => {
   }
 
   class File extends Entry {
-    get exists() {
-      return disk.contents.has(this.path);
-    }
-
     textSync() {
       return disk.contents.get(this.path);
     }
@@ -67,7 +67,7 @@ function interruptReplacement(operationCount) {
   return files;
 }
 
-it('lists only the written files', () => {
+it('does not list the temporary file of an interrupted write', () => {
   interruptReplacement(0);
 
   expect(createJournalFiles().listFileNames()).toEqual(['profile']);
