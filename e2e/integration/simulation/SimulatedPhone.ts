@@ -14,6 +14,7 @@ export class SimulatedPhone {
   readonly ledger = new RecordLedger();
   private networkFaults: Step['networkFaults'] = [null];
   private requestCount = 0;
+  private damagedBytes: Uint8Array = new Uint8Array();
   private process: AppProcess;
   private appData: AppData | null = null;
 
@@ -52,6 +53,15 @@ export class SimulatedPhone {
     return appData;
   }
 
+  private readDatabaseBytes(): Uint8Array {
+    try {
+      return this.services.databaseFile.readBytes() ?? new Uint8Array();
+    } catch {
+      // sql.js cannot export a damaged file, which remains when the app is killed before it rebuilds the database.
+      return this.damagedBytes;
+    }
+  }
+
   killApp(): void {
     this.process.isKilled = true;
     this.appData?.close();
@@ -63,9 +73,9 @@ export class SimulatedPhone {
     const { databaseFile, journalFiles } = this.services;
     if (databaseDamage) {
       this.countEvent('databaseDamage');
-      const bytes = applyFileDamage(databaseFile.readBytes() ?? new Uint8Array(), databaseDamage);
+      this.damagedBytes = applyFileDamage(this.readDatabaseBytes(), databaseDamage);
       databaseFile.deleteDatabase();
-      databaseFile.writeBytes(bytes);
+      databaseFile.writeBytes(this.damagedBytes);
     }
     const damagedFileNames = [];
     for (const [index, fileName] of journalFiles.listFileNames().reverse().entries()) {

@@ -44,6 +44,14 @@ it('ignores the backoff on "Sync now"', async () => {
   expect(member.getSyncStatus()).toMatchObject({ pendingCount: 0, lastError: null });
 });
 
+it('does not postpone the scheduled retry when "Sync now" fails', async () => {
+  const { member } = await saveSessionDuringOutage();
+
+  await member.syncNow();
+
+  expect(member.getSyncLog().outboxItems).toMatchObject([{ nextTryAt: '2027-01-14T22:20:30.000Z' }]);
+});
+
 it('uploads at once on reconnect', async () => {
   const { member, appData, services } = await launchSeededApp();
   services.connectivity.setValue(false);

@@ -5,6 +5,7 @@ import type { OutboxItem, SyncOutcome, TaggedRecord } from '../database/recordTy
 import { deleteOutboxItem, listOutboxItems, updateOutboxItem } from '../database/repositories/outbox';
 import { getRecord } from '../database/repositories/records';
 import { appendSyncLogEntry } from '../database/repositories/syncLog';
+import type { Clock } from '../services/Clock';
 import type { ApiRequest } from './api/apiClient';
 import { getSyncError } from './api/ApiResult';
 import { getRemainingDelayMs, getRetryDelayMs } from './backoff';
@@ -58,13 +59,18 @@ function acknowledgeItem({ store, clock }: SyncContext, item: OutboxItem, outcom
   });
 }
 
+/** An attempt before `nextTryAt`, such as "Sync now", does not postpone the scheduled one. */
+function advanceBackoff(item: OutboxItem, clock: Clock): OutboxItem {
+  if (getRemainingDelayMs(item, clock.getEpochMs()) > 0) return item;
+  const attempts = item.attempts + 1;
+  return { ...item, attempts, nextTryAt: getIsoDateTime(clock, getRetryDelayMs(attempts)) };
+}
+
 function recordFailure({ store, clock }: SyncContext, items: OutboxItem[], error: SyncError): void {
   store.write((transaction) => {
     for (const item of items) {
-      const attempts = item.attempts + 1;
-      const nextTryAt = getIsoDateTime(clock, getRetryDelayMs(attempts));
       const syncState = error === 'rejected' ? 'failed' : 'pending';
-      updateOutboxItem(transaction, { ...item, attempts, nextTryAt, syncState, lastError: error });
+      updateOutboxItem(transaction, { ...advanceBackoff(item, clock), syncState, lastError: error });
     }
   });
 }
