@@ -1,9 +1,11 @@
+import { SPACING } from '@fitness/design-system';
 import { router } from 'expo-router';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button, Chip, Row, RowGroup } from '../../components';
 import { useMemberQuery, useSyncStatus } from '../../data/hooks';
 import { loadSyncLog } from '../syncLog/loadSyncLog';
@@ -26,9 +28,8 @@ export function SyncGroup(): ReactNode {
       : { icon: CloudCheck, title: 'All synced' };
 
   return (
-    <>
-      {error && <SyncFailureNotice error={error} />}
-      <RowGroup>
+    <RowGroup>
+      <View>
         <Row
           {...status}
           subtitle={isSyncing ? 'Syncing…' : lastSyncLabel}
@@ -36,14 +37,23 @@ export function SyncGroup(): ReactNode {
             <Button label="Sync now" variant="secondary" isCompact isDisabled={isSyncing} onPress={startSync} />
           }
         />
-        <Row
-          icon={RotateCcwClock}
-          title="Sync log"
-          trailing={problemLabel !== null && <Chip label={problemLabel} tone="warning" />}
-          onPress={() => router.push('/sync-log')}
-        />
-        <Row icon={ShieldCheck} title="Who sees what" onPress={() => router.push('/who-sees-what')} />
-      </RowGroup>
-    </>
+        {error && (
+          <View style={styles.failure}>
+            <SyncFailureNotice error={error} />
+          </View>
+        )}
+      </View>
+      <Row
+        icon={RotateCcwClock}
+        title="Sync log"
+        trailing={problemLabel !== null && <Chip label={problemLabel} tone="warning" />}
+        onPress={() => router.push('/sync-log')}
+      />
+      <Row icon={ShieldCheck} title="Who sees what" onPress={() => router.push('/who-sees-what')} />
+    </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { marginBottom: SPACING.sm },
+});

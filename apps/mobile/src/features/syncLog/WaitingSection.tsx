@@ -9,6 +9,7 @@ import { getRecordTitle } from './getRecordTitle';
 import { SYNC_ERROR_TEXTS } from './syncErrorTexts';
 
 const COUNTDOWN_INTERVAL_MS = 1000;
+const NO_BREAK_SPACE = '\u00a0';
 
 function useEpochMs(): number {
   const { clock } = useServices();
@@ -23,7 +24,8 @@ function getStatusText(item: OutboxItem, epochMs: number): string {
   if (item.syncState === 'failed') return cause;
   const seconds = Math.ceil(getRemainingDelayMs(item, epochMs) / 1000);
   if (seconds === 0) return 'Sending…';
-  return `${cause} · retry in ${seconds < 60 ? `${seconds} s` : `${Math.ceil(seconds / 60)} min`}`;
+  const retryText = seconds < 60 ? `retry in ${seconds} s` : `retry in ${Math.ceil(seconds / 60)} min`;
+  return `${cause} · ${retryText.replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
 export function WaitingSection({ outboxItems }: { outboxItems: OutboxItem[] }): ReactNode {
