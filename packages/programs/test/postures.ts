@@ -1,10 +1,10 @@
-import type { SessionSet } from '@fitness/programs';
+import { getShallowProgress } from '@fitness/exercises';
+import type { SessionSet } from '../src';
 
 export const SCRIPTED_FRAME_RATE = 15;
 
 const TRAVEL_MS = 1000;
 const DWELL_MS = 600;
-const SHALLOW_PROGRESS = 0.5;
 
 export type Placement = 'inPosition' | 'tooClose' | 'tooFar' | 'wrongView' | 'outOfFrame';
 
@@ -30,7 +30,7 @@ export function repeatPosture(posture: Posture, durationMs: number): Posture[] {
 
 /** Returns one posture per frame of one rep, which takes 3.2 s plus any hold. */
 export function listRepPostures(set: SessionSet, stageIndex: number, isShallow: boolean): Posture[] {
-  const peakProgress = isShallow ? SHALLOW_PROGRESS : 1;
+  const peakProgress = isShallow ? getShallowProgress(set.movement, { stageIndex, range: set.item }) : 1;
   const holdMs = isShallow ? 0 : (set.item?.holdSeconds ?? 0) * 1000;
   const createPosture = (progress: number): Posture => ({ placement: 'inPosition', stageIndex, progress });
   const frameCount = countFrames(TRAVEL_MS);

@@ -1,7 +1,7 @@
 import { projectLandmarks, type FigurePose, type FigureViewBox } from '@fitness/design-system';
 import { getCameraViewBox, getDemonstrationPose } from '@fitness/exercises';
 import type { Landmark, ViewSize } from '@fitness/pose-estimation';
-import type { SessionSet } from '@fitness/programs';
+import type { SessionSet } from '../src';
 import type { Placement, Posture } from './postures';
 
 const ZOOM_FACTORS: Partial<Record<Placement, number>> = { tooClose: 1.45, tooFar: 0.5 };

@@ -7,10 +7,9 @@ import { createSampleProgram, createSampleSession } from '../../../test/data/sam
 import { readSavedRecords, seedSignedInMember, type MemberSeed } from '../../../test/data/seedSignedInMember';
 import { createTestServices } from '../../../test/fakes/testServices';
 import { renderApp } from '../../../test/renderApp';
+import { createScriptedPoseCamera } from '../../../test/scriptedPose/createScriptedPoseCamera';
 import { createScriptedCamera } from '../../../test/scriptedPose/scriptedCamera';
 import type { ScriptedRep } from '../../../test/scriptedPose/scriptedMember';
-import { useScriptedPose } from '../../../test/scriptedPose/useScriptedPose';
-import type { PoseCameraProps } from '../../services/camera';
 import type { PermissionStatus } from '../../services/Permission';
 
 interface SessionOptions extends MemberSeed {
@@ -22,10 +21,7 @@ interface SessionOptions extends MemberSeed {
 /** By default, the program has 10 squats. */
 async function renderSession({ items, url = '/session', cameraPermission = 'granted', ...seed }: SessionOptions = {}) {
   const camera = createScriptedCamera();
-  function PoseCamera(props: PoseCameraProps) {
-    useScriptedPose(camera, props);
-    return null;
-  }
+  const PoseCamera = createScriptedPoseCamera(camera);
   const services = await createTestServices({ PoseCamera });
   services.cameraPermission.status = cameraPermission;
   await seedSignedInMember(services, { programs: [createSampleProgram({ items })], ...seed });

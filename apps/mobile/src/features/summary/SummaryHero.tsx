@@ -20,6 +20,7 @@ export function SummaryHero({ session }: { session: Session }): ReactNode {
   return (
     <HeroCard
       stripeHeight={12}
+      isHighlighted={session.endReason === 'completed'}
       footer={<StatRow stats={stats} />}
       contentStyle={styles.content}
       footerStyle={styles.footer}

@@ -6,13 +6,18 @@ import { useIsLargeText } from '../../../../theme';
 import { useSession } from '../../store/SessionStoreContext';
 import { useIsPanelCompact } from './useIsPanelCompact';
 
+interface FigurePanelProps extends PropsWithChildren {
+  action: ReactNode;
+  isHighlighted?: boolean;
+}
+
 /** Text and the demonstration of the current set, above one action. A short panel puts them side by side. */
-export function FigurePanel({ action, children }: PropsWithChildren<{ action: ReactNode }>): ReactNode {
+export function FigurePanel({ action, isHighlighted, children }: FigurePanelProps): ReactNode {
   const { movement, side, item } = useSession((state) => state.currentSet);
   const isLargeText = useIsLargeText();
   const isSideBySide = useIsPanelCompact() && !isLargeText;
   return (
-    <HeroCard footer={action} style={styles.card} contentStyle={styles.surface}>
+    <HeroCard footer={action} isHighlighted={isHighlighted} style={styles.card} contentStyle={styles.surface}>
       <ScrollView
         tabIndex={0}
         alwaysBounceVertical={false}

@@ -15,6 +15,7 @@ export function RestPanel(): ReactNode {
   const skipRest = (): void => dispatch({ type: 'continue' });
   return (
     <FigurePanel
+      isHighlighted
       action={
         <Button label="Skip rest" icon={SkipForward} variant="secondary" isCompact={isCompact} onPress={skipRest} />
       }
