@@ -76,6 +76,24 @@ test('reissued code', async ({ phone, server }) => {
   await redeemCode(phone, (await createTestInvite(server, account.member)).code);
   await submitSignUp(phone, { email: 'other.sample@example.org' });
   await captureWhenShown(phone, 'This code restores an existing account', 'onboarding/create-account-reissued');
+
+  await getField(phone, 'Email').fill(account.email);
+  await phone.tapButton('Forgot your password?');
+  await phone.tapButton('Email me a code');
+  await getField(phone, 'New password').fill(TEST_PASSWORD);
+  await getField(phone, '6-digit code').fill(await server.readEmailedCode(account.email));
+  await phone.tapButton('Reset password');
+  await captureWhenShown(phone, 'Password changed', 'onboarding/password-changed');
+});
+
+test('expired sign-in', async ({ phone, server }) => {
+  await phone.signIn(await createSignedInMember(server));
+  await expect(phone.page.getByRole('button', { name: 'Check again' })).toBeEnabled();
+  server.clock.setEpochMs(Date.parse('2028-01-14'));
+
+  await phone.tapButton('Check again');
+
+  await captureWhenShown(phone, 'Sign in again to keep going', 'onboarding/sign-in-expired');
 });
 
 test('sign-in and password reset', async ({ phone }) => {

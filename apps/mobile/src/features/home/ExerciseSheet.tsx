@@ -1,22 +1,14 @@
 import { SPACING, THEME_COLORS } from '@fitness/design-system';
 import { formatFocusAreas } from '@fitness/exercises';
-import type { Program, ProgramItem } from '@fitness/programs';
+import type { Program } from '@fitness/programs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Divider, formatCount, HeroCard, IconTile, LoopingFigure, Row, Sheet } from '../../components';
-import { formatDueDays } from './prescriptionTexts';
+import { Button, Divider, HeroCard, IconTile, LoopingFigure, Row, Sheet } from '../../components';
+import { formatDueDays, formatLongPrescription } from './prescriptionTexts';
 import type { RoutineItem } from './routineItems';
-
-function describePrescription({ sets, reps, holdSeconds, side }: ProgramItem): string {
-  const volume =
-    holdSeconds === null
-      ? `${formatCount(sets, 'set')} of ${formatCount(reps, 'rep')}`
-      : `${formatCount(sets * reps, 'hold')} of ${formatCount(holdSeconds, 'second')}`;
-  return side === null ? volume : `${volume}, ${side} side`;
-}
 
 interface ExerciseSheetProps {
   routineItem: RoutineItem;
@@ -38,7 +30,7 @@ export function ExerciseSheet({ routineItem: { item, exercise }, program, onClos
       </HeroCard>
       <View>
         <Row
-          title={describePrescription(item)}
+          title={formatLongPrescription(item, exercise.stageCount)}
           subtitle={formatDueDays(item)}
           leading={<IconTile icon={CalendarDays} />}
         />

@@ -6,10 +6,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, formatCount, Icon, Pressable, Text, useAnnouncement } from '../../components';
 import { useMemberData, useSyncStatus } from '../../data/hooks';
+import { useIsLargeText } from '../../theme';
 import { useLastSyncText } from './useLastSyncText';
 
-const OFFLINE_MESSAGE = 'No signal. Your work is saved on this phone and will be sent when you reconnect.';
-const FAILURE_MESSAGE = 'That didn’t go through. Your work is saved on this phone. The sync log in Profile says why.';
+const OFFLINE_MESSAGE = 'No signal. Saved on this phone.';
+const FAILURE_MESSAGE = 'Not sent. Saved on this phone.';
 
 function PendingStatus(): ReactNode {
   const member = useMemberData();
@@ -25,26 +26,26 @@ function PendingStatus(): ReactNode {
   }
 
   return (
-    <>
-      <View style={styles.row}>
-        <View style={styles.status}>
-          <Icon icon={CloudUpload} size={20} color="warning" isScalable />
-          <Text variant="bodyStrong" size={15} style={styles.label}>
+    <View style={styles.row}>
+      <View style={styles.status}>
+        <Icon icon={CloudUpload} size={20} color="warning" isScalable />
+        <View style={styles.label}>
+          <Text variant="bodyStrong" size={15}>
             {formatCount(pendingCount, 'pending sync')}
           </Text>
+          {hasRetryFailed && (
+            <Text variant="caption" size={13} color="textSecondary">
+              {failureMessage}
+            </Text>
+          )}
         </View>
-        <Pressable aria-busy={isSyncing} disabled={isSyncing} onPress={() => void retrySync()} style={styles.action}>
-          <Text variant="bodyStrong" size={15} color={isSyncing ? 'textSecondary' : 'accentText'}>
-            {isSyncing ? 'Syncing…' : 'Sync now'}
-          </Text>
-        </Pressable>
       </View>
-      {hasRetryFailed && (
-        <Text variant="caption" color="textSecondary" style={styles.failure}>
-          {failureMessage}
+      <Pressable aria-busy={isSyncing} disabled={isSyncing} onPress={() => void retrySync()} style={styles.action}>
+        <Text variant="bodyStrong" size={15} color={isSyncing ? 'textSecondary' : 'accentText'}>
+          {isSyncing ? 'Syncing…' : 'Sync now'}
         </Text>
-      )}
-    </>
+      </Pressable>
+    </View>
   );
 }
 
@@ -71,14 +72,26 @@ function SyncedStatus(): ReactNode {
 
 export function SyncCard(): ReactNode {
   const { pendingCount } = useSyncStatus();
-  return <Card style={styles.card}>{pendingCount > 0 ? <PendingStatus /> : <SyncedStatus />}</Card>;
+  const isLargeText = useIsLargeText();
+  return (
+    <Card style={isLargeText ? styles.largeCard : styles.card}>
+      {pendingCount > 0 ? <PendingStatus /> : <SyncedStatus />}
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, paddingHorizontal: 14, borderRadius: RADII.notice },
+  largeCard: { paddingVertical: SPACING.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
-  status: { flexShrink: 1, paddingVertical: SPACING.sm, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  status: {
+    flexShrink: 1,
+    minHeight: MIN_TARGET_SIZE,
+    paddingVertical: SPACING.xxs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
   label: { flexShrink: 1 },
   action: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
-  failure: { paddingBottom: SPACING.sm },
 });

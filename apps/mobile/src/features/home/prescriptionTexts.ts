@@ -1,4 +1,5 @@
 import { DAYS_PER_WEEK, type ProgramItem, type ShiftFilter } from '@fitness/programs';
+import { formatCount } from '../../components/content/formatCount';
 
 const SHIFT_LABELS: Record<ShiftFilter, string> = { onShift: 'on shift', offShift: 'off shift' };
 const WEEKDAY_LABELS_FROM_MONDAY = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
@@ -12,6 +13,16 @@ export function formatShortPrescription({ sets, reps, holdSeconds, side }: Progr
 /** Returns "2 × 8" or "1 × 6 each side". */
 export function formatPrescription(item: ProgramItem): string {
   return item.side === null ? formatShortPrescription(item) : `${formatShortPrescription(item)} side`;
+}
+
+/** Returns "2 sets of 8 reps" or "1 hold of 30 seconds, each side". */
+export function formatLongPrescription({ sets, reps, holdSeconds, side }: ProgramItem, stageCount: number): string {
+  const repsText = stageCount > 1 ? `${reps} per stage` : formatCount(reps, 'rep');
+  const volume =
+    holdSeconds === null
+      ? `${formatCount(sets, 'set')} of ${repsText}`
+      : `${formatCount(sets * reps, 'hold')} of ${formatCount(holdSeconds, 'second')}`;
+  return side === null ? volume : `${volume}, ${side} side`;
 }
 
 /** Returns the days on which `item` is due, such as "Every day on shift" or "Mon, Wed, Fri". */

@@ -16,7 +16,6 @@ import {
   Screen,
   ScreenTitle,
   Sheet,
-  Spacer,
   Text,
 } from '../../components';
 import { useAccount, useMemberData, useProfile } from '../../data/hooks';
@@ -86,6 +85,9 @@ export function SafetyNoticeScreen(): ReactNode {
           {hasSaveFailed && (
             <Notice isAlert title="That wasn’t saved" description="Free up some space on this phone, then try again." />
           )}
+          <RowGroup style={styles.checkbox}>
+            <CheckboxRow title="I have read and understand this notice" isChecked={isChecked} onChange={setIsChecked} />
+          </RowGroup>
           <Button
             label="Accept and continue"
             isDisabled={!isChecked}
@@ -102,10 +104,6 @@ export function SafetyNoticeScreen(): ReactNode {
         {STATEMENTS.map((statement) => (
           <StatementRow key={statement.title} {...statement} />
         ))}
-      </RowGroup>
-      <Spacer />
-      <RowGroup>
-        <CheckboxRow title="I have read and understand this notice" isChecked={isChecked} onChange={setIsChecked} />
       </RowGroup>
       <Sheet
         isVisible={isSignOutVisible}
@@ -127,5 +125,6 @@ export function SafetyNoticeScreen(): ReactNode {
 const styles = StyleSheet.create({
   statement: { paddingVertical: 14, columnGap: 14, rowGap: SPACING.xs },
   inlineStatement: { flexDirection: 'row' },
+  checkbox: { marginBottom: SPACING.xxs },
   texts: { flexShrink: 1, gap: 2 },
 });

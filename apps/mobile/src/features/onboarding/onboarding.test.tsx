@@ -164,6 +164,22 @@ describe('password reset', () => {
   });
 });
 
+it.each<[number, ErrorCode, RegExp]>([
+  [403, 'inviteRevoked', /ended access for your invite code/],
+  [403, 'accountDisabled', /turned off your account/],
+  [401, 'invalidRefreshToken', /^Sign in again to keep going/],
+])('explains a sign-out after %i %s', async (status, code, expectedText) => {
+  const services = await createTestServices({
+    fetch: async ({ url }) =>
+      url.endsWith('/auth/refresh') ? createErrorResponse(status, code) : createErrorResponse(401, 'unauthenticated'),
+  });
+  await seedSignedInMember(services);
+
+  await renderApp({ services });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 describe('safety notice', () => {
   async function renderSafetyNotice() {
     const services = await createTestServices();
