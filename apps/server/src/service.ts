@@ -9,6 +9,7 @@ import { createSmtpMailer } from './mail/smtpMailer';
 import type { Settings } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+const SHUTDOWN_KEEP_ALIVE_MS = 100;
 
 // The same relative path holds from src/ and from dist/.
 const CONSOLE_DIRECTORY = fileURLToPath(new URL('../../console/dist', import.meta.url));
@@ -35,6 +36,8 @@ export async function startService(server: Server, dependencies: Dependencies, s
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ signal, err }) => {
     if (err) server.log.fatal({ err }, 'Shutting down after an uncaught error');
     else server.log.info({ signal }, 'Shutting down');
+    // `close` ends only the idle connections. This ends each of the others soon after its response.
+    server.server.keepAliveTimeout = SHUTDOWN_KEEP_ALIVE_MS;
     await Promise.all([server.close(), jobRunner.stop()]);
     await closeDatabase(dependencies.database);
   });
