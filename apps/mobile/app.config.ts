@@ -47,7 +47,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-asset', { assets: ['./assets/notification_icon.png'] }],
     'expo-font',
     'expo-sqlite',
