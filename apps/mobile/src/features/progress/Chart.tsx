@@ -1,15 +1,17 @@
 import SvgChart, { type SVGVNode } from '@wuba/react-native-echarts/svgChart';
 import type { EChartsOption } from 'echarts';
-import { LineChart, ScatterChart } from 'echarts/charts';
-import { GridComponent } from 'echarts/components';
 import * as echarts from 'echarts/core';
+// Metro bundles all of 'echarts/charts', so each chart type registers itself from its own module.
+import 'echarts/lib/chart/line';
+import 'echarts/lib/chart/scatter';
+import 'echarts/lib/component/gridSimple';
 import { SVGRenderer } from 'echarts/renderers';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type SVGPainter from 'zrender/lib/svg/Painter';
 import { CHART_FONT } from './axisLabelStyle';
 
-echarts.use([GridComponent, LineChart, ScatterChart, SVGRenderer]);
+echarts.use(SVGRenderer);
 
 let renderCount = 0;
 
