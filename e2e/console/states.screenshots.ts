@@ -54,6 +54,19 @@ test('unknown address', async ({ page }) => {
   await captureConsole(page, 'states/not-found');
 });
 
+test('unreachable server', async ({ page }) => {
+  await page.route('/staff/me', (route) => route.abort());
+  await page.goto('/console/');
+  await captureConsole(page, 'states/unreachable');
+});
+
+test('rendering error', async ({ page }) => {
+  await page.route('/staff/report', (route) => route.fulfill({ json: {} }));
+  await page.goto('/console/report');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureConsole(page, 'states/rendering-error');
+});
+
 test('starter template', async ({ page }) => {
   await page.goto('/console/programs/templates/lowBack');
   await captureConsole(page, 'template');

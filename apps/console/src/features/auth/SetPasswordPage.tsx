@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Link, useSearchParams } from 'react-router';
 import { api } from '../../api/api';
 import { ErrorNotice } from '../../components/Notice';
-import { AuthLayout } from './AuthLayout';
+import { StandaloneLayout } from '../../layout/StandaloneLayout';
 import { NewPasswordForm } from './NewPasswordForm';
 
 /** Serves both a staff invitation and a forgotten password. */
@@ -20,14 +20,17 @@ export function SetPasswordPage(): ReactNode {
   if (requestCode.isSuccess) {
     const { email } = requestCode.variables.body;
     return (
-      <AuthLayout title="Check your email" description={`If ${email} belongs to a staff member, we sent it a code.`}>
+      <StandaloneLayout
+        title="Check your email"
+        description={`If ${email} belongs to a staff member, we sent it a code.`}
+      >
         <NewPasswordForm email={email} onBack={requestCode.reset} />
-      </AuthLayout>
+      </StandaloneLayout>
     );
   }
 
   return (
-    <AuthLayout title="Set your password" description="First we'll email you a code, to confirm that it's you.">
+    <StandaloneLayout title="Set your password" description="First we'll email you a code, to confirm that it's you.">
       <form noValidate onSubmit={form.onSubmit((body) => requestCode.mutate({ body }))}>
         <Stack>
           <TextInput label="Email" type="email" autoComplete="username" autoFocus {...form.getInputProps('email')} />
@@ -40,6 +43,6 @@ export function SetPasswordPage(): ReactNode {
           </Button>
         </Stack>
       </form>
-    </AuthLayout>
+    </StandaloneLayout>
   );
 }

@@ -5,7 +5,7 @@ import { hasErrorCode } from '../../api/api';
 import { CurrentStaffContext } from '../../api/CurrentStaffContext';
 import { currentStaffQuery } from '../../api/queryClient';
 import { LoadError } from '../../components/LoadError';
-import { AuthLayout } from './AuthLayout';
+import { StandaloneLayout } from '../../layout/StandaloneLayout';
 import { SignInPage } from './SignInPage';
 
 /** Shows the sign-in form at the requested address. If a sign-in expires, the page is hidden and keeps its input. */
@@ -31,9 +31,9 @@ export function SignInGuard(): ReactNode {
     <>
       {isSignedOut && <SignInPage expiredEmail={staff?.email} />}
       {!isSignedOut && !staff && error && (
-        <AuthLayout title="Console">
+        <StandaloneLayout title="Console">
           <LoadError query={staffQuery} subject="the console" />
-        </AuthLayout>
+        </StandaloneLayout>
       )}
       {staff && (
         <Activity mode={isSignedOut ? 'hidden' : 'visible'}>

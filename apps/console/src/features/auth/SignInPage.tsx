@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { createSearchParams, Link } from 'react-router';
 import { api } from '../../api/api';
 import { ErrorNotice } from '../../components/Notice';
-import { AuthLayout } from './AuthLayout';
+import { StandaloneLayout } from '../../layout/StandaloneLayout';
 import { PasswordField } from './PasswordField';
 import { SignInCodeForm } from './SignInCodeForm';
 
@@ -19,9 +19,9 @@ export function SignInPage({ expiredEmail }: { expiredEmail?: string }): ReactNo
 
   if (credentials) {
     return (
-      <AuthLayout title="Check your email" description={`We sent a sign-in code to ${credentials.email}.`}>
+      <StandaloneLayout title="Check your email" description={`We sent a sign-in code to ${credentials.email}.`}>
         <SignInCodeForm credentials={credentials} onBack={() => setCredentials(null)} />
-      </AuthLayout>
+      </StandaloneLayout>
     );
   }
 
@@ -29,7 +29,7 @@ export function SignInPage({ expiredEmail }: { expiredEmail?: string }): ReactNo
     ? 'Your sign-in has ended. Sign in again to pick up where you left off.'
     : "Enter your password, and we'll email you a code.";
   return (
-    <AuthLayout title="Sign in" description={description}>
+    <StandaloneLayout title="Sign in" description={description}>
       <form noValidate onSubmit={form.onSubmit((body) => signIn.mutate({ body }))}>
         <Stack>
           <TextInput label="Email" type="email" autoComplete="username" autoFocus {...form.getInputProps('email')} />
@@ -47,6 +47,6 @@ export function SignInPage({ expiredEmail }: { expiredEmail?: string }): ReactNo
           </Button>
         </Stack>
       </form>
-    </AuthLayout>
+    </StandaloneLayout>
   );
 }

@@ -26,6 +26,8 @@
   @media (width >= 62em) {
     position: sticky;
     top: 1.5rem;
-    height: calc(100dvh - 7.875rem);
+    min-height: min(48rem, 100dvh - 7.875rem);
+    max-height: calc(100dvh - 3rem);
+    contain: size;
   }
 }

@@ -23,7 +23,7 @@ export function InviteCard({ invite: { code, expiresAt, member } }: { invite: In
         </Text>
       </Group>
       <Stripe />
-      <Group justify="space-between" gap={0} wrap="nowrap" pl="md" pr={4} pt={4} flex={1}>
+      <Group justify="space-between" gap={0} wrap="nowrap" pl="md" pr={4} py={4} flex={1}>
         <div>
           <Text fw={600} lh={1.15}>
             {member.name}

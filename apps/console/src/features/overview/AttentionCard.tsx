@@ -36,7 +36,12 @@ export function AttentionCard({ item }: { item: AttentionItem }): ReactNode {
           {detail}
         </Text>
         <Group justify="space-between" gap={0} mt="auto" mr={-10}>
-          <Button component={Link} to={`/members/${member.id}${linkPath}`} px={{ base: 'sm', xl: 'md' }}>
+          <Button
+            component={Link}
+            to={`/members/${member.id}${linkPath}`}
+            px={{ base: 10, lg: 'md' }}
+            fz={{ base: 17, lg: 19 }}
+          >
             {linkLabel}
           </Button>
           <MarkReviewedButton memberId={member.id} kind={kind} subjectId={subjectId} />

@@ -3,19 +3,19 @@ import { getExercise, getThumbnailPose } from '@fitness/exercises';
 import { Stack, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { Figure } from '../../components/Figure';
-import { HeroCard } from '../../components/HeroCard';
-import { Logo } from '../../components/Logo';
-import { Stripe } from '../../components/Stripe';
-import classes from './AuthLayout.module.css';
+import { Figure } from '../components/Figure';
+import { HeroCard } from '../components/HeroCard';
+import { Logo } from '../components/Logo';
+import { Stripe } from '../components/Stripe';
+import classes from './StandaloneLayout.module.css';
 
-interface AuthLayoutProps {
+interface StandaloneLayoutProps {
   title: string;
   description?: string;
   children: ReactNode;
 }
 
-export function AuthLayout({ title, description, children }: AuthLayoutProps): ReactNode {
+export function StandaloneLayout({ title, description, children }: StandaloneLayoutProps): ReactNode {
   useDocumentTitle(`${title} · Firefighter Fitness Tracker`);
   const pose = getThumbnailPose(getExercise('squat'));
   const [x, y, width] = computeViewBox([pose]);
