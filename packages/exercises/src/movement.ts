@@ -63,7 +63,7 @@ export interface PoseRule {
   isReaching?: boolean;
   /** What distinguishes this movement from others that bend the same joint. Nothing counts while one is violated. */
   conditions: readonly (Condition | { anyOf: readonly Condition[] })[];
-  /** In order of priority. */
+  /** In order of priority. Those with the reason `tooShallow` do not apply to a personal target. */
   compensations: readonly Compensation[];
 }
 
@@ -92,6 +92,7 @@ export interface Exercise extends MovementFields {
   isHold: boolean;
   /** The cue after a `tooShallow` rejection. */
   shallowCue: Cue;
+  /** False where one pair of angles has no meaning: for several stages, or a plank's straight line. */
   hasPersonalRange: boolean;
   angleName: string;
   startDegrees: number;

@@ -3,7 +3,7 @@ import type { Side } from '../identifiers';
 import { calculateDistance, calculateMidpoint, type Point } from './geometry';
 
 export const MIN_VISIBILITY = 0.6;
-const MIN_TORSO_PIXELS = 1;
+export const MIN_SEGMENT_PIXELS = 1;
 
 export type JointName = 'shoulder' | 'elbow' | 'wrist' | 'hip' | 'knee' | 'ankle' | 'heel' | 'toe';
 
@@ -59,7 +59,7 @@ export function createSkeleton(frame: PoseFrame): Skeleton | null {
   const right = selectSideJoints(allJoints, 'right');
   const chest = calculateMidpoint(left.shoulder, right.shoulder);
   const torsoLength = calculateDistance(chest, calculateMidpoint(left.hip, right.hip));
-  if (torsoLength < MIN_TORSO_PIXELS) return null;
+  if (torsoLength < MIN_SEGMENT_PIXELS) return null;
 
   return { left, right, nose: selectJoint(allJoints, 'nose'), allJoints, torsoLength, frameWidth, frameHeight };
 }

@@ -3,16 +3,17 @@ import type { AssessmentType, Exercise } from '../movement';
 type DerivedFields = 'kind' | 'stageCount';
 type DerivedExerciseFields = 'poseRuleId' | 'hasPersonalRange' | 'angleName' | 'startDegrees' | 'targetDegrees';
 
-export function defineExercise(definition: Omit<Exercise, DerivedFields | DerivedExerciseFields>): Exercise {
-  const { id, stages } = definition;
+type ExerciseDefinition = Omit<Exercise, DerivedFields | DerivedExerciseFields> & { hasPersonalRange?: boolean };
+
+export function defineExercise(definition: ExerciseDefinition): Exercise {
+  const { id, stages, hasPersonalRange = true } = definition;
   const { angle, startDegrees, targetDegrees } = stages[0];
   return {
     ...definition,
     kind: 'exercise',
     poseRuleId: id,
     stageCount: stages.length,
-    // One pair of angles cannot describe several stages.
-    hasPersonalRange: stages.length === 1,
+    hasPersonalRange,
     angleName: angle.name,
     startDegrees,
     targetDegrees,

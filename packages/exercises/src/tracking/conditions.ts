@@ -1,7 +1,6 @@
 import type { Body } from '../body/body';
 import type { Measure } from '../body/measures';
 import type { Condition, PoseRule } from '../movement';
-import type { RejectionReason } from '../rejectionReasons';
 import { calculateMedian } from '../statistics';
 
 /** Returns the median of `measure` over `bodies`, or null when there are none. */
@@ -14,17 +13,8 @@ export function hasRequiredPose(rule: PoseRule, body: Body, startBodies: readonl
   return rule.conditions.every((condition) => ('anyOf' in condition ? condition.anyOf.some(isMet) : isMet(condition)));
 }
 
-/** Returns the reason of the first compensation that `bodies` show. */
-export function findCompensation(
-  rule: PoseRule,
-  bodies: readonly Body[],
-  startBodies: readonly Body[],
-): RejectionReason | null {
-  return rule.compensations.find((condition) => !isConditionMet(condition, bodies, startBodies))?.reason ?? null;
-}
-
 /** A condition relative to the start pose is met while `startBodies` is empty. */
-function isConditionMet(condition: Condition, bodies: readonly Body[], startBodies: readonly Body[]): boolean {
+export function isConditionMet(condition: Condition, bodies: readonly Body[], startBodies: readonly Body[]): boolean {
   const { measure, min = -Infinity, max = Infinity, isRelativeToStart } = condition;
   const value = measureMedian(measure, bodies);
   const origin = isRelativeToStart ? measureMedian(measure, startBodies) : 0;

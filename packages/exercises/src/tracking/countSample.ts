@@ -5,11 +5,23 @@ import { hasRelocated } from './locomotion';
 import { sumDurationMs, type Sample } from './sample';
 import { getHold, type Tracker, type TrackerUpdate } from './tracker';
 
-const START_POSE_WINDOW_MS = 1000;
-/** A member who stays outside the start range for this long is resting, not repeating. */
-const MAX_ATTEMPT_MS = 20_000;
-/** An angle relative to the start pose stays offset when the member shifts, so that pose is measured again sooner. */
-const MAX_RELATIVE_ATTEMPT_MS = 8000;
+interface Timing {
+  /** How much of the latest time in the start range defines the start pose. */
+  startPoseMs: number;
+  /** A member who stays outside the start range for longer is resting, not repeating. */
+  maxAttemptMs: number;
+}
+
+const DEFAULT_TIMING: Timing = { startPoseMs: 1000, maxAttemptMs: 20_000 };
+/**
+ * For an angle that is relative to the start pose. A short window would follow a slow lift and hide it, and a member
+ * who has shifted never returns to the old start pose.
+ */
+const RELATIVE_ANGLE_TIMING: Timing = { startPoseMs: 4000, maxAttemptMs: 8000 };
+
+function getTiming({ movement }: Tracker): Timing {
+  return movement.stages[0].angle.isRelativeToStart ? RELATIVE_ANGLE_TIMING : DEFAULT_TIMING;
+}
 
 /** Advances the rep state machine by one sample. Nothing counts while a position hint is shown. */
 export function countSample(tracker: Tracker, sample: Sample): TrackerUpdate {
@@ -43,7 +55,7 @@ function countMovingRep(tracker: Tracker, sample: Sample): TrackerUpdate {
   }
 
   const startBody = startSamples.at(-1)?.body ?? sample.body;
-  const maxAttemptMs = movement.stages[0].angle.isRelativeToStart ? MAX_RELATIVE_ATTEMPT_MS : MAX_ATTEMPT_MS;
+  const { maxAttemptMs } = getTiming(tracker);
   if (hasRelocated(startBody, sample.body) || sumDurationMs(tracker.attempt.samples) > maxAttemptMs) {
     return { tracker: { ...tracker, attempt: null, startSamples: [] }, rep: null };
   }
@@ -61,6 +73,7 @@ function recordStartPose(tracker: Tracker, sample: Sample): Tracker {
   if (isOutOfPosition) return { ...tracker, startSamples: [], startPhaseMs: 0 };
   if (sample.zone !== 'start') return { ...tracker, startPhaseMs: 0 };
 
-  const keptSamples = sumDurationMs(startSamples) >= START_POSE_WINDOW_MS ? startSamples.slice(1) : startSamples;
+  const keptSamples =
+    sumDurationMs(startSamples) >= getTiming(tracker).startPoseMs ? startSamples.slice(1) : startSamples;
   return { ...tracker, startSamples: [...keptSamples, sample], startPhaseMs: startPhaseMs + sample.intervalMs };
 }

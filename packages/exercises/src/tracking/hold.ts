@@ -1,12 +1,11 @@
 import type { Movement } from '../movement';
 import type { RejectionReason } from '../rejectionReasons';
-import { findCompensation } from './conditions';
 import { debounceFault, type DebouncedFault } from './debounce';
+import { findCompensation, isPastLimit } from './formFaults';
 import { calculateGaugeFraction } from './gauge';
-import { isPastLimit } from './judgeAttempt';
 import { addToQualityTally, calculateQuality, EMPTY_QUALITY_TALLY, type QualityTally } from './quality';
 import type { Rep } from './rep';
-import { listBodies, type Sample } from './sample';
+import type { Sample } from './sample';
 
 /** Passing through good form on the way from one fault to another does not restart the timer. */
 const FORM_CLEAR_DELAY_MS = 500;
@@ -54,6 +53,6 @@ export function createHeldRep(movement: Movement, hold: Hold, sample: Sample): R
 
 function findFormFault(movement: Movement, sample: Sample, startSamples: readonly Sample[]): RejectionReason | null {
   if (sample.zone === 'start') return null;
-  if (isPastLimit(sample)) return 'rangeExceeded';
-  return findCompensation(movement.rule, [sample.body], listBodies(startSamples));
+  if (isPastLimit([sample])) return 'rangeExceeded';
+  return findCompensation(movement, [sample], startSamples);
 }

@@ -1,9 +1,9 @@
 import { getStage, type Movement } from '../movement';
-import { calculateProgress } from '../personalRange';
 import type { RangeMeasurement } from '../ranges';
 import type { RejectionReason } from '../rejectionReasons';
 import { MIN_ATTEMPT_PROGRESS, type FinishedAttempt } from './attempt';
-import { findCompensation, measureMedian } from './conditions';
+import { measureMedian } from './conditions';
+import { findCompensation, isPastLimit } from './formFaults';
 import { calculateGaugeFraction } from './gauge';
 import { hasStepped } from './locomotion';
 import { addToQualityTally, calculateQuality, EMPTY_QUALITY_TALLY } from './quality';
@@ -40,7 +40,8 @@ export function judgeAttempt(
 
   // The frames that a slow phone missed could have shown the target or the return.
   const hasFrameGap = [...samples, endSample].some(({ isAfterFrameGap }) => isAfterFrameGap);
-  const isWalking = reason === 'tooShallow' && hasStepped(firstSample.body, endSample.body);
+  const [startSample = firstSample] = startSamples;
+  const isWalking = reason === 'tooShallow' && hasStepped(startSample.body, endSample.body);
   return hasFrameGap || isWalking ? null : { ...fields, isVerified: false, reason };
 }
 
@@ -57,19 +58,15 @@ function findRejectionReason(
   if (!samples.every(({ isVisible }) => isVisible)) return 'lowVisibility';
 
   const peakSamples = selectPeakSamples(samples);
-  if (peakSamples.filter(isPastLimit).length > peakSamples.length / 2) return 'rangeExceeded';
+  if (isPastLimit(peakSamples)) return 'rangeExceeded';
 
   const hasTarget = movement.kind === 'exercise';
   if (hasTarget && sumTargetPhaseMs(samples) === 0) return 'tooShallow';
 
-  const compensation = findCompensation(movement.rule, listBodies(peakSamples), listBodies(startSamples));
+  const compensation = findCompensation(movement, peakSamples, startSamples);
   if (compensation) return compensation;
   if (attempt.endSample.zone !== 'start') return 'incompleteReturn';
   return hasTarget && isTooFast(attempt) ? 'tooFast' : null;
-}
-
-export function isPastLimit({ progress, range }: Sample): boolean {
-  return range.limitDegrees !== null && progress > calculateProgress(range, range.limitDegrees);
 }
 
 /** Sampling can understate a phase by one frame interval, which is granted so that frame rate causes no rejection. */

@@ -1,6 +1,15 @@
 import type { PoseFrame } from '@fitness/pose-estimation';
 import { createBody, findNearSide, type Body } from '../body/body';
-import { createSkeleton, isJointVisible, type Joint, type JointName, type Skeleton } from '../body/skeleton';
+import { calculateDistance } from '../body/geometry';
+import {
+  createSkeleton,
+  isJointVisible,
+  MIN_SEGMENT_PIXELS,
+  type Joint,
+  type JointName,
+  type SideJoints,
+  type Skeleton,
+} from '../body/skeleton';
 import { getOppositeSide, type Side } from '../identifiers';
 import type { Movement } from '../movement';
 
@@ -19,6 +28,8 @@ export function observeFrame(movement: Movement, prescribedSide: Side | null, fr
   if (!skeleton || !hasVisibleTorso(skeleton)) return null;
 
   const side = prescribedSide ?? selectVisibleSide(movement, skeleton);
+  if (!isAngleDefined(movement, skeleton[side])) return null;
+
   return {
     skeleton,
     body: createBody(skeleton, side, movement.view, movement.rule.orientation),
@@ -28,6 +39,12 @@ export function observeFrame(movement: Movement, prescribedSide: Side | null, fr
 
 function hasVisibleTorso({ left, right }: Skeleton): boolean {
   return [left.shoulder, right.shoulder, left.hip, right.hip].some(isJointVisible);
+}
+
+/** An angle whose vertex coincides with another of its joints has no value. */
+function isAngleDefined({ stages }: Movement, joints: SideJoints): boolean {
+  const [first, vertex, last] = stages[0].angle.joints;
+  return [first, last].every((name) => calculateDistance(joints[name], joints[vertex]) >= MIN_SEGMENT_PIXELS);
 }
 
 function selectVisibleSide(movement: Movement, skeleton: Skeleton): Side {

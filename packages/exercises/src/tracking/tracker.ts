@@ -47,16 +47,14 @@ export interface TrackerUpdate {
   rep: Rep | null;
 }
 
+const WITHOUT_BODY = { observation: null, sample: null, startSamples: [], startPhaseMs: 0, attempt: null };
+
 const BEFORE_POSITION_CHECK = {
+  ...WITHOUT_BODY,
   lastFrameMs: null,
   frameIntervalsMs: [],
   spikeStartMs: null,
   position: { fault: 'stepIntoView', pending: null },
-  observation: null,
-  sample: null,
-  startSamples: [],
-  startPhaseMs: 0,
-  attempt: null,
 } satisfies Partial<Tracker>;
 
 /** An exercise that is always held accumulates time without completing a rep when `holdSeconds` is absent. */
@@ -76,6 +74,11 @@ export function createTracker(movement: Movement, options: TrackerOptions = {}):
 /** Drops the attempt in progress and repeats the position check. Time already held is kept. */
 export function interruptTracker(tracker: Tracker): Tracker {
   return { ...tracker, ...BEFORE_POSITION_CHECK };
+}
+
+/** Forgets the tracked body with its start pose and its attempt. */
+export function clearBody(tracker: Tracker): Tracker {
+  return { ...tracker, ...WITHOUT_BODY };
 }
 
 export function getHold(tracker: Tracker, stageIndex: number): Hold {

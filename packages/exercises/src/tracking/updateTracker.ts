@@ -3,11 +3,12 @@ import { isJointVisible } from '../body/skeleton';
 import { countSample } from './countSample';
 import { debounceFault } from './debounce';
 import { appendInterval, isAfterFrameGap, isFrameRateLow } from './frameRate';
+import { swapLegs } from './legSwap';
 import { observeFrame, type Observation } from './observation';
 import { checkPosition, type PositionHint } from './positionCheck';
 import { findZone, listBodies, readAngle, type Sample, type Zone } from './sample';
-import { hasJumped, MAX_SPIKE_MS } from './spikes';
-import { interruptTracker, type Tracker, type TrackerUpdate } from './tracker';
+import { hasJumped, isAnotherPerson, MAX_SPIKE_MS } from './spikes';
+import { clearBody, interruptTracker, type Tracker, type TrackerUpdate } from './tracker';
 
 /** A longer gap between frames means that the camera was off. */
 const MAX_FRAME_GAP_MS = 2000;
@@ -27,16 +28,27 @@ export function updateTracker(previous: Tracker, frame: PoseFrame): TrackerUpdat
     frameIntervalsMs: appendInterval(previous.frameIntervalsMs, intervalMs),
     spikeStartMs: null,
   };
-  const observation = observeFrame(tracker.movement, tracker.side, frame);
+  const observation = observeWithLegCorrection(tracker, frame, intervalMs);
 
   const spikeStartMs = previous.spikeStartMs ?? timestampMs;
   if (isSpike(previous.observation, observation, intervalMs) && timestampMs - spikeStartMs < MAX_SPIKE_MS) {
     return { tracker: { ...tracker, spikeStartMs }, rep: null };
   }
 
-  if (observation) return trackObservation(tracker, observation, timestampMs);
-  const emptyTracker = { ...tracker, observation: null, sample: null, attempt: null, startPhaseMs: 0 };
-  return { tracker: applyHint(emptyTracker, 'stepIntoView', timestampMs), rep: null };
+  if (!observation) return { tracker: applyHint(clearBody(tracker), 'stepIntoView', timestampMs), rep: null };
+
+  const observationBeforeSpike = previous.spikeStartMs === null ? null : previous.observation;
+  const hasPersonChanged = observationBeforeSpike !== null && isAnotherPerson(observationBeforeSpike, observation);
+  return trackObservation(hasPersonChanged ? clearBody(tracker) : tracker, observation, timestampMs);
+}
+
+/** The model swaps the legs at times in a side view. During an attempt, continuity shows which leg is which. */
+function observeWithLegCorrection(tracker: Tracker, frame: PoseFrame, intervalMs: number): Observation | null {
+  const observation = observeFrame(tracker.movement, tracker.side, frame);
+  if (!tracker.attempt || !isSpike(tracker.observation, observation, intervalMs)) return observation;
+
+  const swappedObservation = observeFrame(tracker.movement, tracker.side, swapLegs(frame));
+  return isSpike(tracker.observation, swappedObservation, intervalMs) ? observation : swappedObservation;
 }
 
 function isSpike(previous: Observation | null, current: Observation | null, intervalMs: number): boolean {
@@ -69,7 +81,9 @@ function trackObservation(tracker: Tracker, observation: Observation, timestampM
   return countSample(applyHint({ ...tracker, observation, sample }, hint, timestampMs), sample);
 }
 
-function isUnderway({ requiredHoldMs, position, attempt, startPhaseMs }: Tracker, zone: Zone): boolean {
+function isUnderway({ movement, requiredHoldMs, position, attempt, startPhaseMs }: Tracker, zone: Zone): boolean {
+  if (movement.kind === 'exercise' && movement.isHold) return true;
+
   const isCounting = position.fault === null;
   if (requiredHoldMs !== null) return isCounting || zone === 'target';
   return attempt !== null || (isCounting && startPhaseMs > 0);

@@ -9,6 +9,7 @@ import { PLACEMENTS } from '../placements';
 // prettier-ignore
 const START_POSE: FigurePose = {
   view: { azimuth: 90, elevation: 10 }, anchorJoint: 'pelvis', spine: 180, neck: 178,
+  prop: { x: [-20, 28], z: [-48, 48], height: 42 },
   rightArm: [[0, 14], [10, 8], [70, 10]], leftArm: [[0, -14], [10, -8], [70, -10]],
   rightLeg: [[92, 6], 0, [90, 6]], leftLeg: [[88, -20], 0, [90, -12]],
 };

@@ -3,7 +3,7 @@ import { measureBodyLineAngle, measureKneeAngle } from '../../body/jointMeasures
 import { measureBodyTilt } from '../../body/tiltMeasures';
 import { HOLD_CUE } from '../../cues';
 import { BODY_LINE_ANGLE } from '../angles';
-import { PROPPED_ON_ARM } from '../conditions';
+import { PROPPED_ON_ARM, THIGHS_TOGETHER } from '../conditions';
 import { defineExercise } from '../define';
 import { PLACEMENTS } from '../placements';
 
@@ -33,6 +33,7 @@ export const frontPlank = defineExercise({
   estSecondsPerRep: 4,
   focusAreas: ['lowBack', 'shoulders'],
   isHold: true,
+  hasPersonalRange: false,
   shallowCue: { text: 'Straighten your body', direction: null },
   stages: [
     {
@@ -47,7 +48,7 @@ export const frontPlank = defineExercise({
   ],
   rule: {
     orientation: 'prone',
-    conditions: [{ measure: measureBodyTilt, min: 60, max: 100 }, PROPPED_ON_ARM],
+    conditions: [{ measure: measureBodyTilt, min: 60, max: 100 }, PROPPED_ON_ARM, THIGHS_TOGETHER],
     compensations: [
       { reason: 'kneesDown', measure: measureKneeAngle, min: 155 },
       { reason: 'hipSag', measure: measureBodyLineAngle, min: 170 },

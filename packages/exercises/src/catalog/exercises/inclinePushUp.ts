@@ -6,7 +6,7 @@ import { defineExercise } from '../define';
 
 // prettier-ignore
 const START_POSE: FigurePose = {
-  view: { azimuth: 12, elevation: 5 }, spine: 135, neck: 135,
+  view: { azimuth: 12, elevation: 5 }, prop: { x: [110, 150], z: [-30, 30], height: 57 }, spine: 135, neck: 135,
   rightArm: [[21, 6], 36, 88], leftArm: [[21, -6], 36, 88],
   rightLeg: [-45, -45, 55], leftLeg: [-45, -45, 55],
 };

@@ -55,6 +55,7 @@ export const ninety90 = defineExercise({
   estSecondsPerRep: 4,
   focusAreas: ['hips'],
   isHold: false,
+  hasPersonalRange: false,
   shallowCue: { text: 'Lift a little higher', direction: 'up' },
   stages: [
     {

@@ -35,6 +35,7 @@ export const sidePlank = defineExercise({
   estSecondsPerRep: 4,
   focusAreas: ['lowBack', 'hips', 'shoulders'],
   isHold: true,
+  hasPersonalRange: false,
   shallowCue: { text: 'Lift a little higher', direction: 'up' },
   stages: [
     {

@@ -13,8 +13,8 @@ const START_POSE: FigurePose = { ...STANDING_SIDE_ON, anchorJoint: 'leftAnkle' }
 // prettier-ignore
 const PEAK_POSE: FigurePose = {
   ...START_POSE,
-  rightArm: [[-35, 8], [40, 4], 45], leftArm: [[35, -8], [125, -4], 130],
-  rightLeg: [[92, 3], 0, [92, 6]],
+  rightArm: [[-25, 8], [10, 4], 15], leftArm: [[35, -8], [125, -4], 130],
+  rightLeg: [[92, 3], -8, [80, 6]],
 };
 
 export const standingMarch = defineExercise({

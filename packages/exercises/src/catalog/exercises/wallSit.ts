@@ -9,7 +9,7 @@ import { STANDING_SIDE_ON } from '../poses';
 
 // prettier-ignore
 const START_POSE: FigurePose = {
-  ...STANDING_SIDE_ON,
+  ...STANDING_SIDE_ON, prop: { x: [-64, -57], z: [-30, 30], height: 170 },
   rightLeg: [[33, 4], 28, [90, 6]], leftLeg: [[33, -4], 28, [90, -6]],
 };
 

@@ -8,13 +8,13 @@ import { STANDING_FACING } from '../poses';
 
 // prettier-ignore
 const START_POSE: FigurePose = {
-  ...STANDING_FACING,
+  ...STANDING_FACING, prop: { x: [-20, -13], z: [-65, 65], height: 215 },
   rightArm: [[0, 50], [0, 172], [0, 176]], leftArm: [[0, -50], [0, -172], [0, -176]],
 };
 
 // prettier-ignore
 const PEAK_POSE: FigurePose = {
-  ...STANDING_FACING,
+  ...START_POSE,
   rightArm: [[0, 145], [0, 168], [0, 172]], leftArm: [[0, -145], [0, -168], [0, -172]],
 };
 
