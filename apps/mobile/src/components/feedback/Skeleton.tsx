@@ -1,13 +1,7 @@
 import { DURATIONS_MS, RADII, SPACING } from '@fitness/design-system';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { ReduceMotion, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { useTheme } from '../../theme';
 import { Shimmer } from './Shimmer';
 

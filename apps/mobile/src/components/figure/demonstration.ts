@@ -2,8 +2,8 @@ import { buildFigurePaths, FIGURE_PALETTES, type FigurePath, type FigurePose } f
 import { getDemonstrationPose, type Movement, type PersonalRange, type Side } from '@fitness/exercises';
 import { computeFloorViewBox } from './floorViewBox';
 
-/** The path count of a pose with every optional part: the mat, both ears and both shins in front of the torso. */
-export const MAX_FRAME_PATH_COUNT = 54;
+/** The path count of a pose with every optional part: the mat, a prop, both ears and both shins in front. */
+export const MAX_FRAME_PATH_COUNT = 60;
 
 /** A limb that moves along an arc can be farthest out between the start and target poses. */
 const VIEW_BOX_PROGRESS_SAMPLES = [0, 0.25, 0.5, 0.75, 1];
