@@ -80,6 +80,10 @@ describe('roster import', () => {
     });
   });
 
+  it('accepts a file of nearly 5 MB', async () => {
+    expect(await importCsv(`Name,Notes\nAlex Sample,${'x'.repeat(5_200_000)}`)).toMatchObject({ createdCount: 1 });
+  });
+
   it('imports more rows than one statement holds', async () => {
     const rows = Array.from({ length: 1500 }, (_, index) => `Sample Member,${index}`);
 

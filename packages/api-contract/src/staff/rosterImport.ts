@@ -7,7 +7,7 @@ export const MAX_ROSTER_FILE_BYTES = 5 * 1024 * 1024;
 export const MAX_ROSTER_ROWS = 20_000;
 
 /** The bytes of a CSV or xlsx file. */
-export const rosterFileSchema = type({ fileBase64: 'string' });
+export const rosterFileSchema = type({ fileBase64: type(/^[A-Za-z\d+/]*={0,2}$/).describe('Base64 text') });
 
 export const rosterImportInputSchema = rosterFileSchema.merge({
   /** Decisions for `confirm` rows: one of the row's candidates, or null to add a new member. A row without one is skipped. */

@@ -20,7 +20,7 @@ import { RosterFileError } from './RosterFileError';
 const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 
-export interface RosterEntry {
+interface RosterEntry {
   /** As a spreadsheet numbers it, from 1. */
   rowNumber: number;
   member: MemberInput;
