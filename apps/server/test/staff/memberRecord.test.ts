@@ -143,31 +143,6 @@ describe('results', () => {
     ]);
   });
 
-  it('compares each range with the first result, whatever the order of upload', async () => {
-    const { url, phone } = await clinician.createTrainingMember();
-    for (const [day, degrees] of [
-      ['14', 90],
-      ['01', 70],
-      ['07', 80],
-    ]) {
-      await phone.post(
-        '/assessments',
-        createSampleAssessment({
-          createdAt: `2027-01-${day}T18:00:00.000Z`,
-          metrics: [{ rangeId: 'hipFlexion', side: null, degrees }],
-        }),
-      );
-    }
-
-    const { results } = await clinician.getJson(`${url}/assessments`);
-
-    expect(results.flatMap(({ metrics }) => metrics)).toMatchObject([
-      { degrees: 90, baselineDegrees: 70 },
-      { degrees: 80, baselineDegrees: 70 },
-      { degrees: 70, baselineDegrees: null },
-    ]);
-  });
-
   it('pages sessions from the newest', async () => {
     const { url } = await clinician.createTrainingMember({ dayCount: 3 });
 

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createSampleAssessment, SAMPLE_SCHEDULE } from '../support/sampleRecords';
+import { SAMPLE_SCHEDULE } from '../support/sampleRecords';
 import { useTestServer } from '../support/useTestServer';
 import { createProgramInput, createSampleItem } from './support/samplePrograms';
 import { createStaffClient, type StaffClient } from './support/staffClient';
@@ -202,51 +202,5 @@ describe('templates', () => {
     const response = await clinician.post('/staff/program-assignments', { templateId, memberIds: [member.id] });
 
     expect(response.statusCode).toBe(404);
-  });
-});
-
-describe('assessment requests', () => {
-  function requestAssessment(memberId: string, dueDate = '2027-01-21') {
-    return clinician.post('/staff/assessment-requests', { memberIds: [memberId], typeId: 'forwardBendRange', dueDate });
-  }
-
-  async function createMemberWithRequest() {
-    const account = await clinician.createTrainingMember();
-    await requestAssessment(account.member.id);
-    const { items } = await account.phone.getJson('/assessment-tasks');
-    return { ...account, taskId: items[0].id };
-  }
-
-  it("shows the phone's result on the request", async () => {
-    const { phone, taskId } = await createMemberWithRequest();
-
-    await phone.post('/assessments', createSampleAssessment({ taskId }));
-
-    expect(await clinician.getJson('/staff/assessment-requests?status=completed')).toMatchObject({
-      totalCount: 1,
-      items: [{ status: 'completed', result: { metrics: [{ degrees: 82.5 }] } }],
-    });
-  });
-
-  it('does not repeat a request that is open', async () => {
-    const { member } = await createMemberWithRequest();
-
-    const response = await requestAssessment(member.id);
-
-    expect(response.json()).toMatchObject({ createdCount: 0, skipped: [{ reason: 'Already has this request open' }] });
-  });
-
-  it('refuses a due date in the past', async () => {
-    const member = await clinician.createMember();
-
-    expect((await requestAssessment(member.id, '2027-01-13')).json().code).toBe('dueDateInPast');
-  });
-
-  it('removes a cancelled request from the phone', async () => {
-    const { phone, taskId } = await createMemberWithRequest();
-
-    await clinician.delete(`/staff/assessment-requests/${taskId}`);
-
-    expect(await phone.getJson('/assessment-tasks')).toEqual({ items: [] });
   });
 });

@@ -16,10 +16,7 @@ export interface TestStaff extends StaffUserRow {
 
 let testPasswordHash: Promise<string> | undefined;
 
-export async function signInTestStaff(
-  { database, clock }: FactoryContext,
-  staffUser: StaffUserRow,
-): Promise<TestStaff> {
+async function signInTestStaff({ database, clock }: FactoryContext, staffUser: StaffUserRow): Promise<TestStaff> {
   const cookie = { name: STAFF_COOKIE_NAME, value: await createStaffSignIn(database, staffUser.id, clock.now()) };
   return { ...staffUser, password: TEST_PASSWORD, cookie, headers: { cookie: `${cookie.name}=${cookie.value}` } };
 }
