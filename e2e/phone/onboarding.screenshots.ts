@@ -31,6 +31,8 @@ test('invite code', async ({ phone, server }) => {
   await phone.setConnected(false);
   await redeemCode(phone, 'K7M4RX29');
   await captureWhenShown(phone, 'Connect to redeem your code', 'onboarding/code-offline');
+  await phone.page.setViewportSize({ width: 360, height: 800 });
+  await captureScreen(phone.page, 'onboarding/code-offline-narrow');
 });
 
 test('sign-up', async ({ phone, server }) => {

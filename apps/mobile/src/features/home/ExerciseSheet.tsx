@@ -5,10 +5,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, Divider, HeroCard, IconTile, LoopingFigure, Row, Sheet } from '../../components';
 import { formatDueDays, formatLongPrescription } from './prescriptionTexts';
 import type { RoutineItem } from './routineItems';
+
+const DEMONSTRATION_HEIGHT_FRACTION = 0.28;
 
 interface ExerciseSheetProps {
   routineItem: RoutineItem;
@@ -17,6 +19,7 @@ interface ExerciseSheetProps {
 }
 
 export function ExerciseSheet({ routineItem: { item, exercise }, program, onClose }: ExerciseSheetProps): ReactNode {
+  const height = Math.round(useWindowDimensions().height * DEMONSTRATION_HEIGHT_FRACTION);
   return (
     <Sheet
       isVisible
@@ -25,7 +28,7 @@ export function ExerciseSheet({ routineItem: { item, exercise }, program, onClos
       description={exercise.instructions}
       footer={<Button label="Close" variant="secondary" onPress={onClose} />}
     >
-      <HeroCard style={styles.card} contentStyle={styles.demonstration}>
+      <HeroCard style={styles.card} contentStyle={[styles.demonstration, { height }]}>
         <LoopingFigure movement={exercise} side={item.side === 'each' ? null : item.side} range={item} />
       </HeroCard>
       <View>
@@ -57,5 +60,5 @@ export function ExerciseSheet({ routineItem: { item, exercise }, program, onClos
 
 const styles = StyleSheet.create({
   card: { backgroundColor: THEME_COLORS.dark.surfaceRaised },
-  demonstration: { height: 236, paddingTop: SPACING.sm, paddingBottom: 0 },
+  demonstration: { paddingTop: SPACING.sm, paddingBottom: 0 },
 });

@@ -6,25 +6,36 @@ import { Figure, Stripe, Text, Wordmark } from '../../components';
 import { useIsLargeText } from '../../theme';
 
 const MIN_REGULAR_WINDOW_HEIGHT = 780;
+const REGULAR_WINDOW_WIDTH = 390;
 
-const LAYOUTS = {
-  regular: { height: 337, fontSize: 54, lineHeight: 50, headlineTop: 32, figure: { width: 216, height: 228 } },
-  compact: { height: 188, fontSize: 38, lineHeight: 36, headlineTop: 8, figure: { width: 152, height: 160 } },
-};
+interface HeroLayout {
+  height: number;
+  headlineTop: number;
+  /** The multiple of the headline's and the figure's regular size. */
+  scale: number;
+}
+
+function calculateLayout(windowWidth: number, windowHeight: number): HeroLayout {
+  if (windowHeight < MIN_REGULAR_WINDOW_HEIGHT) return { height: 188, headlineTop: 10, scale: 0.7 };
+  const scale = Math.min(1, windowWidth / REGULAR_WINDOW_WIDTH);
+  return { height: 337 * scale, headlineTop: 32 * scale, scale };
+}
 
 const HERO_POSE = getThumbnailPose(getExercise('splitSquat'));
 
 export function WelcomeHero(): ReactNode {
   const isLargeText = useIsLargeText();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
-  const { height, fontSize, lineHeight, headlineTop, figure } = isCompact ? LAYOUTS.compact : LAYOUTS.regular;
+  const dimensions = useWindowDimensions();
+  const { height, headlineTop, scale } = calculateLayout(dimensions.width, dimensions.height);
+  const fontSize = 54 * scale;
+  const lineHeight = 50 * scale;
   return (
     <>
       <View style={[styles.hero, !isLargeText && { height }]}>
         <Wordmark />
         {!isLargeText && (
           <>
-            <Figure pose={HERO_POSE} style={[styles.figure, figure]} />
+            <Figure pose={HERO_POSE} style={[styles.figure, { width: 216 * scale, height: 228 * scale }]} />
             <Text variant="display" size={fontSize} style={{ lineHeight, marginTop: headlineTop }}>
               {'Ready for\nthe next\n'}
               <Text variant="display" size={fontSize} color="accentText" style={{ lineHeight }}>
