@@ -14,6 +14,12 @@ export class RecordLedger {
   isSignOutPossible = false;
   private isDatabaseDamaged = false;
   private damagedFileNames: string[] = [];
+  private uncommittedRecordIds: string[] = [];
+
+  private hasDatabaseCopy(fileName: string): boolean {
+    const isUncommitted = this.uncommittedRecordIds.some((recordId) => fileName.includes(`.${recordId}.`));
+    return !this.isDatabaseDamaged && !isUncommitted && !fileName.endsWith('.checkpoint');
+  }
 
   recordSave(recordId: string, content: object, isConfirmed: boolean): void {
     const entry = this.entries.get(recordId) ?? {
@@ -25,15 +31,13 @@ export class RecordLedger {
     entry.allowedContents = isConfirmed ? [content] : [...entry.allowedContents, content];
     entry.isConfirmed ||= isConfirmed;
     this.entries.set(recordId, entry);
+    if (!isConfirmed) this.uncommittedRecordIds.push(recordId);
   }
 
   recordDamage(isDatabaseDamaged: boolean, damagedFileNames: string[]): void {
     this.isDatabaseDamaged ||= isDatabaseDamaged;
     this.damagedFileNames.push(...damagedFileNames);
-    // A checkpoint has no copy in the database.
-    const lastCopyNames = this.damagedFileNames.filter(
-      (name) => this.isDatabaseDamaged || name.endsWith('.checkpoint'),
-    );
+    const lastCopyNames = this.damagedFileNames.filter((name) => !this.hasDatabaseCopy(name));
     this.isSignOutPossible ||= lastCopyNames.some((name) => name.endsWith('.member'));
     for (const [recordId, entry] of this.entries) {
       entry.isLossPossible ||= lastCopyNames.some((name) => name.includes(`.${recordId}.`));
@@ -44,6 +48,7 @@ export class RecordLedger {
     this.isSignOutPossible = false;
     this.isDatabaseDamaged = false;
     this.damagedFileNames = [];
+    this.uncommittedRecordIds = [];
     for (const [recordId, entry] of this.entries) entry.isReportedLost ||= lostRecordIds.includes(recordId);
   }
 }

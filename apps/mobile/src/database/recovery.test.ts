@@ -140,6 +140,17 @@ it('asks for a new sign-in when both copies of the profile are destroyed', async
   expect(appData.account.getState()).toEqual({ kind: 'signedOut', reason: 'signInExpired' });
 });
 
+it('names no journal file after a damaged user id', async () => {
+  const { services } = await closeAppWithPendingAssessment();
+  const database = services.databaseFile.openDatabase();
+  database.run(sql`update users set user_id = 'acc/unt1'`);
+  database.run(sql`drop table sessions`);
+
+  await launchApp(services);
+
+  expect(services.journalFiles.listFileNames()).toEqual(['account1.member']);
+});
+
 it('rebuilds a database that breaks while the app runs, and completes the save', async () => {
   const { member, appData, services } = await launchSeededApp();
   services.databaseFile.openDatabase().run(sql`drop table sessions`);

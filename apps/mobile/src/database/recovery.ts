@@ -31,7 +31,8 @@ export function repairJournal(database: Database, files: FileStore): void {
   for (const userId of userIds) {
     if (readJournalSnapshot(files, userId)) continue;
     const snapshot = readIfIntact(() => readMemberSnapshot(database, userId));
-    if (snapshot) writeJournalSnapshot(files, snapshot);
+    // `userId` has no checksum, and becomes a file name.
+    if (snapshot && snapshot.user.userId === snapshot.user.profile.authUid) writeJournalSnapshot(files, snapshot);
   }
 
   const outboxItems = userIds.flatMap((userId) => readIfIntact(() => listOutboxItems(database, userId)) ?? []);

@@ -63,6 +63,20 @@ describe('a checkpoint', () => {
     expect(relaunchedApp.member.listRecentSessions(10)).toMatchObject([{ endReason: 'completed' }]);
   });
 
+  it('is saved in place of a finished session whose only copy is unreadable', async () => {
+    const { member, services } = await launchSeededApp();
+    services.connectivity.setValue(false);
+    member.saveCheckpoint(createCheckpoint(3));
+    const restoreInserts = failInserts(services, 'sessions');
+    member.saveSession(SESSION);
+    restoreInserts();
+    damageJournalFiles(services, '.record');
+
+    const relaunchedApp = await launchApp(services);
+
+    expect(relaunchedApp.member.getSyncLog()).toMatchObject({ outboxItems: [{ recordId: 's1' }], entries: [] });
+  });
+
   it('is reported lost when it is unreadable', async () => {
     const { member, services } = await launchSeededApp();
     member.saveCheckpoint(createCheckpoint(3));

@@ -9,19 +9,18 @@ import type { SyncError } from './SyncError';
 /** Downloads every page after the stored cursor. Each page is one transaction, so an interrupted restore resumes. */
 export async function downloadChanges(context: SyncContext): Promise<SyncError | null> {
   const { userId, store, memberClient } = context;
-  const query = store.read((database) => ({
-    cursor: getSyncProgress(database, userId).cursor,
-    programVersion: getLatestProgramVersion(database, userId),
-  }));
+  const { cursor } = store.read((database) => getSyncProgress(database, userId));
+  // The versions that were salvaged from a damaged database can have gaps, so a restore requests all of them.
+  const programVersion = cursor === 0 ? 0 : store.read((database) => getLatestProgramVersion(database, userId));
   const result = await memberClient.sendRequest({
     responseSchema: syncPageSchema,
-    callEndpoint: (client, init) => client.GET('/sync', { ...init, params: { query } }),
+    callEndpoint: (client, init) => client.GET('/sync', { ...init, params: { query: { cursor, programVersion } } }),
   });
   if (result.kind !== 'ok') return getSyncError(result);
 
   store.writeMember(userId, (transaction) => {
     // A rebuild during the request resets the cursor. Storing this page would then skip all earlier history.
-    if (getSyncProgress(transaction, userId).cursor === query.cursor) storeSyncPage(transaction, result.data);
+    if (getSyncProgress(transaction, userId).cursor === cursor) storeSyncPage(transaction, result.data);
   });
   return result.data.hasMore ? downloadChanges(context) : null;
 }

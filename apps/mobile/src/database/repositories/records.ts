@@ -7,6 +7,7 @@ import { insertAssessment } from './assessments';
 import { insertOutboxItem } from './outbox';
 import { upsertPainReport } from './painReports';
 import { insertSession } from './sessions';
+import { deleteSyncLogEntries } from './syncLog';
 
 const RECORD_TABLES = { session: sessions, assessment: assessments, painReport: painReports };
 
@@ -38,7 +39,7 @@ function storeRecord(database: Database, userId: string, { kind, record }: Tagge
   }
 }
 
-/** Writes the record and its outbox item. Call it inside a transaction. */
+/** Writes the record and its outbox item, which supersedes any logged outcome. Call it inside a transaction. */
 export function enqueueRecord(
   database: Database,
   userId: string,
@@ -47,4 +48,5 @@ export function enqueueRecord(
 ): void {
   storeRecord(database, userId, taggedRecord);
   insertOutboxItem(database, createRecordReference(userId, taggedRecord), options);
+  deleteSyncLogEntries(database, userId, [taggedRecord.record.id]);
 }

@@ -17,6 +17,13 @@ export function listSyncLogEntries(database: Database, userId: string): SyncLogE
     .map(({ entry }) => entry);
 }
 
+export function deleteSyncLogEntries(database: Database, userId: string, recordIds: string[]): void {
+  database
+    .delete(syncLogEntries)
+    .where(and(eq(syncLogEntries.userId, userId), inArray(syncLogEntries.recordId, recordIds)))
+    .run();
+}
+
 /** Replaces the record's previous entry, and deletes the oldest entries beyond `MAX_ENTRY_COUNT`. */
 export function appendSyncLogEntry(database: Database, entry: SyncLogEntry): void {
   const { userId, recordId } = entry;
@@ -24,9 +31,6 @@ export function appendSyncLogEntry(database: Database, entry: SyncLogEntry): voi
     .filter(({ outcome }) => outcome !== 'lost')
     .slice(MAX_ENTRY_COUNT - 1)
     .map((expiredEntry) => expiredEntry.recordId);
-  database
-    .delete(syncLogEntries)
-    .where(and(eq(syncLogEntries.userId, userId), inArray(syncLogEntries.recordId, [recordId, ...expiredRecordIds])))
-    .run();
+  deleteSyncLogEntries(database, userId, [recordId, ...expiredRecordIds]);
   database.insert(syncLogEntries).values({ userId, recordId, entry }).run();
 }
