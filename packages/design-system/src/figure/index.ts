@@ -1,12 +1,10 @@
 export { buildFigurePaths } from './figurePaths';
 export { interpolatePose } from './interpolatePose';
-export { computeJoints, type FigureJoints } from './joints';
 export { mirrorPose } from './mirrorPose';
-export { FIGURE_PALETTES, type FigurePalette } from './palettes';
-export type { FigureJointName, FigurePose, FigureView, LimbDirections, SegmentDirection } from './pose';
+export { FIGURE_PALETTES } from './palettes';
+export type { FigurePose } from './pose';
 export { RESTING_POSE, STANDING_POSE } from './poses';
 export { projectLandmarks } from './projectLandmarks';
 export { renderFigureSvg } from './renderFigureSvg';
-export { buildRoomPaths } from './roomPaths';
 export type { FigurePath } from './shape';
 export { computeViewBox, fitViewBox, type FigureViewBox } from './viewBox';
