@@ -7,6 +7,12 @@ const UNREACHABLE_BODY: ErrorBody = {
   message: "The server can't be reached. Check your connection and try again.",
 };
 
+// A form shows this message only after the next sign-in, when the server's "Sign in to continue" no longer applies.
+const EXPIRED_SIGN_IN_BODY: ErrorBody = {
+  code: 'unauthenticated',
+  message: "That didn't go through, because your sign-in had ended. Try it again.",
+};
+
 class ApiError extends Error {
   readonly code: string;
 
@@ -27,7 +33,8 @@ fetchClient.use({
     if (response.ok) return;
     // A proxy's error page is not an error body.
     const body: unknown = await response.json().catch(() => null);
-    throw new ApiError(errorBodySchema.allows(body) ? body : UNREACHABLE_BODY);
+    if (!errorBodySchema.allows(body)) throw new ApiError(UNREACHABLE_BODY);
+    throw new ApiError(body.code === EXPIRED_SIGN_IN_BODY.code ? EXPIRED_SIGN_IN_BODY : body);
   },
   onError: () => new ApiError(UNREACHABLE_BODY),
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import classes from './DaySymbol.module.css';
 import type { LegendEntry } from './Legend';
 
-export type DayKind = DayMark['status'] | 'painStop';
+type DayKind = DayMark['status'] | 'painStop';
 
 export const DAY_LABELS: Record<DayKind, string> = {
   adherent: 'Adherent',

@@ -1,5 +1,6 @@
 import { Modal } from '@mantine/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
+import { PageHiddenContext } from './PageHiddenContext';
 
 export interface DialogProps {
   title: string;
@@ -8,11 +9,9 @@ export interface DialogProps {
   children: ReactNode;
 }
 
-// SignInGuard hides the layout when a sign-in expires. A portal outside the layout would stay visible.
-const PORTAL_PROPS = { target: 'main#main' };
-
 /** A modal that is open while it is mounted, so that its state starts fresh each time. */
 export function Dialog({ title, width = 520, onClose, children }: DialogProps): ReactNode {
+  const isPageHidden = use(PageHiddenContext);
   const [opener] = useState(document.activeElement);
   useEffect(
     () => () => {
@@ -27,7 +26,10 @@ export function Dialog({ title, width = 520, onClose, children }: DialogProps): 
       onClose={onClose}
       size={width}
       padding="xl"
-      portalProps={PORTAL_PROPS}
+      hidden={isPageHidden}
+      trapFocus={!isPageHidden}
+      lockScroll={!isPageHidden}
+      closeOnEscape={!isPageHidden}
       returnFocus={false}
       centered
       data-screen-only

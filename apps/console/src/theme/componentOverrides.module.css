@@ -164,10 +164,6 @@
   font-weight: 500;
 }
 
-.modalInner {
-  left: 0;
-}
-
 .modalTitle {
   font: 700 var(--mantine-h2-font-size) / var(--mantine-h2-line-height) var(--mantine-font-family-headings);
   text-transform: uppercase;

@@ -40,7 +40,7 @@ export const COMPONENT_OVERRIDES: MantineThemeComponents = {
     defaultProps: { position: 'bottom-end', shadow: 'lg', withinPortal: false, withInitialFocusPlaceholder: false },
     classNames: { item: classes.menuItem },
   }),
-  Modal: Modal.extend({ classNames: { inner: classes.modalInner, title: classes.modalTitle } }),
+  Modal: Modal.extend({ classNames: { title: classes.modalTitle } }),
   Radio: Radio.extend({
     defaultProps: { size: 'md', iconColor: 'var(--color-background)' },
     classNames: { ...CHOICE_CLASS_NAMES, radio: classes.choiceInput },

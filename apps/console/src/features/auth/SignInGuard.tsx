@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { Activity, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Outlet } from 'react-router';
 import { hasErrorCode } from '../../api/api';
 import { CurrentStaffContext } from '../../api/CurrentStaffContext';
 import { currentStaffQuery } from '../../api/queryClient';
 import { LoadError } from '../../components/LoadError';
+import { PageHiddenContext } from '../../components/PageHiddenContext';
 import { StandaloneLayout } from '../../layout/StandaloneLayout';
 import { SignInPage } from './SignInPage';
 
@@ -36,11 +37,13 @@ export function SignInGuard(): ReactNode {
         </StandaloneLayout>
       )}
       {staff && (
-        <Activity mode={isSignedOut ? 'hidden' : 'visible'}>
+        <div hidden={isSignedOut}>
           <CurrentStaffContext value={staff}>
-            <Outlet />
+            <PageHiddenContext value={isSignedOut}>
+              <Outlet />
+            </PageHiddenContext>
           </CurrentStaffContext>
-        </Activity>
+        </div>
       )}
     </>
   );
