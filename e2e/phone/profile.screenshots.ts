@@ -11,9 +11,9 @@ import type { Phone } from '../support/Phone';
 import { captureSmallScreen, captureWhenShown } from './captureSteps';
 import { performReps, startSession, stopForPain } from './sessionSteps';
 
-async function createMemberOnShifts(server: TestServer, overrides = {}) {
+async function createMemberOnShifts(server: TestServer, email: string, overrides = {}) {
   const member = await createTestMember(server, { station: 'Station 4', ...overrides });
-  const account = await createTestAccount(server, member);
+  const account = await createTestAccount(server, member, { email });
   await createTestProgram(server, member);
   const shiftSchedule = { pattern: [1, 0, 0], anchorDate: '2027-01-14', dayStartHour: 7, flippedDates: [] };
   await server.server.inject({ method: 'PATCH', url: '/me', headers: account.headers, payload: { shiftSchedule } });
@@ -29,7 +29,7 @@ async function saveTwoRecordsOffline(phone: Phone) {
 }
 
 test('profile', async ({ server, phone }) => {
-  await phone.signIn(await createMemberOnShifts(server));
+  await phone.signIn(await createMemberOnShifts(server, 'alex.s@example.org'));
   await phone.openTab('Profile');
   await captureWhenShown(phone, 'Last sync 14:20', 'profile/synced');
 
@@ -60,7 +60,9 @@ test('profile', async ({ server, phone }) => {
 test('profile with long names and large text', async ({ server, phone }) => {
   const department = await createTestDepartment(server, { name: 'Example Valley Regional Fire Protection District' });
   const name = 'Alexandria Sample-O’Neil de la Muestra';
-  await phone.signIn(await createMemberOnShifts(server, { name, departmentId: department.id }));
+  await phone.signIn(
+    await createMemberOnShifts(server, 'alexandria.s@example.org', { name, departmentId: department.id }),
+  );
   await phone.openTab('Profile');
   await captureWhenShown(phone, 'Last sync 14:20', 'profile/long-names');
 

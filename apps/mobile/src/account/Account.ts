@@ -7,7 +7,7 @@ export type AccountState =
 /** `offline` includes timeouts and captive portals. `failed` is any other server or storage error. */
 export type RequestFailure = { kind: 'offline' } | { kind: 'rateLimited' } | { kind: 'failed' };
 
-export type InviteFailure =
+type InviteFailure =
   { kind: 'inviteNotFound' } | { kind: 'inviteUsed' } | { kind: 'inviteExpired' } | { kind: 'inviteRevoked' };
 
 export type RedeemResult = { kind: 'redeemed'; departmentName: string } | InviteFailure | RequestFailure;

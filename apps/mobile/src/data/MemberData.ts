@@ -58,7 +58,6 @@ export interface MemberQueries {
   listAssessments: () => StoredAssessment[];
   /** Tasks with no assessment on this phone, earliest due date first. */
   listOpenTasks: () => AssessmentTask[];
-  findPainReport: (painReportId: string) => PainReport | null;
   getSyncLog: () => SyncLog;
 }
 

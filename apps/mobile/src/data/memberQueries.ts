@@ -2,7 +2,6 @@ import type { MemberStorage } from '../database/LocalStore';
 import { listAssessments, listOpenTasks } from '../database/repositories/assessments';
 import { getHistory } from '../database/repositories/history';
 import { listOutboxItems } from '../database/repositories/outbox';
-import { findPainReport } from '../database/repositories/painReports';
 import { findProgram } from '../database/repositories/programs';
 import { findSession, listRecentSessions, listSessions } from '../database/repositories/sessions';
 import { listSyncLogEntries } from '../database/repositories/syncLog';
@@ -31,7 +30,6 @@ export function createMemberQueries(storage: MemberStorage): MemberQueries {
     listRecentSessions: (limit, offset) => read((database) => listRecentSessions(database, userId, limit, offset)),
     listAssessments: () => read((database) => listAssessments(database, userId)),
     listOpenTasks: () => read((database) => listOpenTasks(database, userId)),
-    findPainReport: (painReportId) => read((database) => findPainReport(database, userId, painReportId)),
     getSyncLog: () =>
       read((database) => ({
         repairedAt: getSyncProgress(database, userId).repairedAt,

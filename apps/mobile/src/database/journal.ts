@@ -6,7 +6,7 @@ import { createRecordReference, RECORD_KINDS, type RecordReference, type TaggedR
 import type { MemberSnapshot } from './repositories/memberSnapshots';
 
 /** A `record` awaits upload. A `checkpoint` is the latest state of a session that has not ended. */
-export type RecordFileType = 'record' | 'checkpoint';
+type RecordFileType = 'record' | 'checkpoint';
 
 const SNAPSHOT_EXTENSION = '.member';
 

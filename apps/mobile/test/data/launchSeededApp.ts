@@ -7,7 +7,7 @@ import { createTestServices } from '../fakes/testServices';
 import { createSampleSyncPage, seedSignedInMember, type MemberSeed } from './seedSignedInMember';
 import { createStubApi, type StubApi } from './stubApi';
 
-export interface LaunchedApp {
+interface LaunchedApp {
   appData: AppData;
   member: MemberData;
 }

@@ -1,6 +1,6 @@
 import { ERROR_MESSAGES, type ErrorCode, type SyncPage } from '@fitness/api-contract';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** The method and path, such as "POST /sessions". */
   route: string;
   token: string | undefined;

@@ -1,5 +1,5 @@
 import type { PainReport } from '@fitness/programs';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Database } from '../../services/storage';
 import { painReports } from '../schema';
 import { invalidateStreakSnapshot } from './streakSnapshots';
@@ -11,15 +11,6 @@ export function upsertPainReport(database: Database, userId: string, record: Pai
     .onConflictDoUpdate({ target: [painReports.userId, painReports.id], set: { record } })
     .run();
   invalidateStreakSnapshot(database, userId, record.programDate);
-}
-
-export function findPainReport(database: Database, userId: string, painReportId: string): PainReport | null {
-  const row = database
-    .select()
-    .from(painReports)
-    .where(and(eq(painReports.userId, userId), eq(painReports.id, painReportId)))
-    .get();
-  return row?.record ?? null;
 }
 
 export function listPainReports(database: Database, userId: string): PainReport[] {

@@ -1,15 +1,15 @@
 import { SPACING } from '@fitness/design-system';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, RowGroup } from '../../components';
-import { useIsLargeText } from '../../theme';
+import { TextScaleContext } from '../../services/TextScaleContext';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SignOutSheet } from './SignOutSheet';
 
 export function AccountActions(): ReactNode {
-  const isInline = !useIsLargeText();
+  const isInline = use(TextScaleContext) <= 1;
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deleteAccount' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -37,6 +37,6 @@ export function AccountActions(): ReactNode {
 const styles = StyleSheet.create({
   actions: { gap: SPACING.sm },
   inline: { flexDirection: 'row' },
-  signOut: { flex: 2 },
-  deleteAccount: { flex: 3 },
+  signOut: { flex: 3 },
+  deleteAccount: { flex: 4 },
 });
