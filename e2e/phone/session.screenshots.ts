@@ -65,6 +65,7 @@ test('counting a set', async ({ phone, server }) => {
   await captureBothSizes(phone, 'Exercise 1 of 4', 'session/setup');
 
   await tapReady(phone);
+  await captureWhenShown(phone, 'Step into view', 'session/camera-starting');
   await holdPlacement(phone, 'tooClose', 8000);
   await captureBothSizes(phone, 'Step back', 'session/position-check');
 
@@ -113,8 +114,13 @@ test('stages, holds and turning the phone', async ({ phone, server }) => {
   await phone.signIn(await createMemberWithProgram(server, [NINETY_NINETY, SPLIT_HOLD, GLUTE_BRIDGE]));
   await startSession(phone);
   await advanceUntilVisible(phone, phone.page.getByLabel('Front foot: 2 of 4'), 1000);
-  await phone.advanceClock(1000);
+  await phone.advanceClock(1300);
   await captureBothSizes(phone, 'Rear foot', 'session/stages');
+  await phone.setScreenSize('landscape');
+  await phone.page.getByText('Step into view').waitFor();
+  await advanceUntilText(phone, 'Rear foot', 1000);
+  await captureScreen(phone.page, 'session/stages-landscape');
+  await phone.setScreenSize('standard');
 
   await advanceUntilText(phone, 'Skip rest', 3000);
   await captureBothSizes(phone, '16 of 16 verified', 'session/rest-next-exercise');

@@ -15,7 +15,7 @@ export function SaveFailedScreen({ onRetry }: { onRetry: () => void }): ReactNod
     <>
       {retryCount > 0 && <Notice key={retryCount} isAlert title="Still not saved" />}
       <Button label="Try again" icon={RefreshCw} onPress={retrySave} />
-      <Button label="Leave without saving" variant="text" onPress={goBack} />
+      <Button label="Leave anyway" variant="text" onPress={goBack} />
     </>
   );
   return (

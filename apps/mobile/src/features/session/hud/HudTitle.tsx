@@ -31,6 +31,7 @@ export function HudTitle(): ReactNode {
   const progressText = useSession(selectProgressText);
   const secondsLeft = useSession(getSessionSecondsLeft);
   const align = isLandscape ? 'left' : 'center';
+  const separator = isLandscape ? '\n' : ' · ';
   return (
     <>
       <Text
@@ -51,7 +52,7 @@ export function HudTitle(): ReactNode {
         adjustsFontSizeToFit
         style={styles.progress}
       >
-        {`${progressText} · ${formatDuration(secondsLeft)} left`}
+        {`${progressText}${separator}${formatDuration(secondsLeft)} left`}
       </Text>
     </>
   );

@@ -2,7 +2,7 @@ import type { PositionHint } from '@fitness/exercises';
 import { isCameraNeeded, type SessionState } from '@fitness/programs';
 
 /** What the HUD shows in place of the camera preview. */
-export type HudPanel = 'pause' | 'rest' | 'turnPhone';
+type HudPanel = 'pause' | 'rest' | 'turnPhone';
 
 /** `fault` is a rejected rep, or a form fault that has stopped a hold. */
 export type TrackingTone = 'idle' | 'hint' | 'fault' | 'counting';

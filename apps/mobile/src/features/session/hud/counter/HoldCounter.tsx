@@ -1,10 +1,10 @@
-import { countVerifiedReps, getHoldSecondsLeft, listSets, sumCounts, type SessionState } from '@fitness/programs';
+import { countVerifiedReps, listSets, sumCounts, type SessionState } from '@fitness/programs';
 import type { ReactNode } from 'react';
 import { ProgressRing, Text } from '../../../../components';
 import { useSession } from '../../store/SessionStoreContext';
 import { selectTrackingTone } from '../hudSelectors';
 import { CounterLayout, RING_SIZE, RING_STROKE_WIDTH } from './CounterLayout';
-import { LargeCount } from './LargeCount';
+import { HoldCount, selectHoldSecondsLeft } from './HoldCount';
 import { COUNT_COLORS } from './RepCount';
 
 /** Returns "1/2" during the first of an item's two holds, over all its sets and sides. */
@@ -18,9 +18,7 @@ function selectHoldPositionText(state: SessionState): string {
 export function HoldCounter({ holdSeconds }: { holdSeconds: number }): ReactNode {
   const holdPositionText = useSession(selectHoldPositionText);
   const color = COUNT_COLORS[useSession(selectTrackingTone)];
-  const secondsLeft = useSession(({ phase, currentSet, status }) =>
-    phase === 'setComplete' ? 0 : (getHoldSecondsLeft(currentSet, status) ?? 0),
-  );
+  const secondsLeft = useSession(selectHoldSecondsLeft);
   const ring = (
     <ProgressRing
       fraction={1 - secondsLeft / holdSeconds}
@@ -34,19 +32,5 @@ export function HoldCounter({ holdSeconds }: { holdSeconds: number }): ReactNode
       <Text variant="caption" size={13} maxScale={1} color="textSecondary">{`${holdSeconds} s hold`}</Text>
     </ProgressRing>
   );
-  return (
-    <CounterLayout
-      renderHeadline={(box) => (
-        <LargeCount
-          value={secondsLeft}
-          unit="s left"
-          label={`${secondsLeft} seconds left to hold`}
-          color={color}
-          box={box}
-        />
-      )}
-      detail={ring}
-      detailWidth={RING_SIZE}
-    />
-  );
+  return <CounterLayout renderHeadline={(box) => <HoldCount box={box} />} detail={ring} detailWidth={RING_SIZE} />;
 }

@@ -10,7 +10,8 @@ const MAX_FONT_SIZE = 168;
 /** Digits are shorter than their font size, so the font can exceed the height of its box. */
 const FONT_SIZE_PER_BOX_HEIGHT = 1.2;
 const UNIT_SCALE = 0.39;
-const MARGIN_EM = 0.04;
+/** Covers the error of the width estimate, so that the unit never wraps. */
+const MARGIN_EM = 0.14;
 const PULSE = { scale: 1.12, halfDurationMs: 110 };
 
 interface LargeCountProps {

@@ -8,9 +8,10 @@ import { Icon, Text } from '../../../../components';
 import { useTheme } from '../../../../theme';
 import { useSession } from '../../store/SessionStoreContext';
 import { CounterLayout } from './CounterLayout';
+import { HoldCount } from './HoldCount';
 import { RepCount } from './RepCount';
 
-const BARS_WIDTH = 222;
+const BARS_WIDTH = 210;
 const FONT_SIZE = 20;
 const SEGMENTS = { width: 114, height: 20, gap: 3.5, skewOffset: 5 };
 /** A stage with more reps than this has segments that stand for several reps. */
@@ -83,7 +84,8 @@ export function StageCounter(): ReactNode {
   const bars = set.movement.stages.map(({ name }, stageIndex) => (
     <StageBar key={name} set={set} stageIndex={stageIndex} name={name} />
   ));
-  return <CounterLayout renderHeadline={(box) => <RepCount box={box} />} detail={bars} detailWidth={BARS_WIDTH} />;
+  const Count = set.item?.holdSeconds ? HoldCount : RepCount;
+  return <CounterLayout renderHeadline={(box) => <Count box={box} />} detail={bars} detailWidth={BARS_WIDTH} />;
 }
 
 const styles = StyleSheet.create({

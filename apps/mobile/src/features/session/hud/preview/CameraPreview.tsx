@@ -1,7 +1,7 @@
 import { DURATIONS_MS, RADII, SPACING } from '@fitness/design-system';
 import { isCameraNeeded } from '@fitness/programs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { CornerGuides } from '../../../../components';
 import type { PoseCameraProps } from '../../../../services/camera';
@@ -18,6 +18,7 @@ export function CameraPreview({ facing, onError }: Pick<PoseCameraProps, 'facing
   const { dispatch } = useSessionStore();
   const { preview } = useHudLayout();
   const isActive = useSession(isCameraNeeded);
+  const isWaitingForFrame = useSession((state) => isCameraNeeded(state) && state.frame === null);
   const tone = useSession(selectTrackingTone);
   const edgeOpacity = tone === 'hint' || tone === 'fault' ? 1 : 0;
   const edgeStyle = useAnimatedStyle(() => ({ opacity: withTiming(edgeOpacity, { duration: DURATIONS_MS.fade }) }));
@@ -29,6 +30,11 @@ export function CameraPreview({ facing, onError }: Pick<PoseCameraProps, 'facing
         onPose={(frame) => dispatch({ type: 'frame', frame })}
         onError={onError}
       />
+      {isWaitingForFrame && (
+        <View style={[StyleSheet.absoluteFill, styles.centered]}>
+          <ActivityIndicator size="large" color={colors.textSecondary} aria-label="Starting the camera" />
+        </View>
+      )}
       <SkeletonOverlay view={preview} isMirrored={facing === 'front'} />
       {tone === 'hint' && <CornerGuides color="text" inset={SPACING.xl} />}
       <Animated.View style={[StyleSheet.absoluteFill, styles.edge, { borderColor: colors.warningFill }, edgeStyle]} />
@@ -38,5 +44,6 @@ export function CameraPreview({ facing, onError }: Pick<PoseCameraProps, 'facing
 
 const styles = StyleSheet.create({
   preview: { flex: 1, borderRadius: RADII.card, overflow: 'hidden' },
+  centered: { justifyContent: 'center' },
   edge: { borderWidth: 5, borderRadius: RADII.card },
 });
