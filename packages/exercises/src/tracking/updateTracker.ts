@@ -3,7 +3,7 @@ import { isJointVisible } from '../body/skeleton';
 import { countSample } from './countSample';
 import { debounceFault } from './debounce';
 import { appendInterval, isAfterFrameGap, isFrameRateLow } from './frameRate';
-import { swapLegs } from './legSwap';
+import { hasSwappedLegs, swapLegs } from './legSwap';
 import { observeFrame, type Observation } from './observation';
 import { checkPosition, type PositionHint } from './positionCheck';
 import { findZone, listBodies, readAngle, type Sample, type Zone } from './sample';
@@ -28,7 +28,7 @@ export function updateTracker(previous: Tracker, frame: PoseFrame): TrackerUpdat
     frameIntervalsMs: appendInterval(previous.frameIntervalsMs, intervalMs),
     spikeStartMs: null,
   };
-  const observation = observeWithLegCorrection(tracker, frame, intervalMs);
+  const observation = observeWithLegCorrection(tracker, frame);
 
   const spikeStartMs = previous.spikeStartMs ?? timestampMs;
   if (isSpike(previous.observation, observation, intervalMs) && timestampMs - spikeStartMs < MAX_SPIKE_MS) {
@@ -43,12 +43,11 @@ export function updateTracker(previous: Tracker, frame: PoseFrame): TrackerUpdat
 }
 
 /** The model swaps the legs at times in a side view. During an attempt, continuity shows which leg is which. */
-function observeWithLegCorrection(tracker: Tracker, frame: PoseFrame, intervalMs: number): Observation | null {
-  const observation = observeFrame(tracker.movement, tracker.side, frame);
-  if (!tracker.attempt || !isSpike(tracker.observation, observation, intervalMs)) return observation;
-
-  const swappedObservation = observeFrame(tracker.movement, tracker.side, swapLegs(frame));
-  return isSpike(tracker.observation, swappedObservation, intervalMs) ? observation : swappedObservation;
+function observeWithLegCorrection(tracker: Tracker, frame: PoseFrame): Observation | null {
+  const { movement, side, attempt, observation: previous } = tracker;
+  const current = observeFrame(movement, side, frame);
+  const isSwapped = attempt && previous && current && hasSwappedLegs(previous.skeleton, current.skeleton);
+  return isSwapped ? observeFrame(movement, side, swapLegs(frame)) : current;
 }
 
 function isSpike(previous: Observation | null, current: Observation | null, intervalMs: number): boolean {

@@ -7,13 +7,13 @@ import { PLACEMENTS } from '../placements';
 
 // prettier-ignore
 const START_POSE: FigurePose = {
-  view: { azimuth: 12, elevation: 4 }, spine: 179, neck: 177,
+  view: { azimuth: 20, elevation: 4 }, spine: 179, neck: 177,
   rightArm: [[-42, 26], [44, -26], [58, -14]], leftArm: [[-42, -26], [44, 26], [50, 44]],
-  rightLeg: [90, 7, 90], leftLeg: [4, -93, -76],
+  rightLeg: [90, 7, 90], leftLeg: [4, -111, 10],
 };
 
-const MIDDLE_POSE: FigurePose = { ...START_POSE, spine: 176, rightLeg: [91, -11, 90], leftLeg: [-13, -93, -76] };
-const PEAK_POSE: FigurePose = { ...START_POSE, spine: 172, rightLeg: [92, -30, 90], leftLeg: [-32, -93, -76] };
+const MIDDLE_POSE: FigurePose = { ...START_POSE, spine: 176, rightLeg: [91, -11, 90], leftLeg: [-13, -111, 10] };
+const PEAK_POSE: FigurePose = { ...START_POSE, spine: 172, rightLeg: [92, -30, 90], leftLeg: [-32, -111, 10] };
 
 /** The working side is the front leg. */
 export const ankleRock = defineExercise({
