@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { expectRefusal } from '../../test/support/expectRefusal';
 import { createSignedInMember, TEST_PASSWORD } from '../../test/support/factories';
 import { listMalformedBodies, MARKER } from '../../test/support/malformedBodies';
 import { sendRequest } from '../../test/support/requests';
@@ -45,12 +46,6 @@ let headers;
 beforeAll(async () => {
   headers = { ...(await createSignedInMember(context)).headers, 'content-type': 'application/json' };
 });
-
-function expectRefusal(response, statusCode, expectedText) {
-  expect(response).toMatchObject({ statusCode, body: { message: expect.stringContaining(expectedText) } });
-  expect(Object.keys(response.body)).toEqual(['code', 'message']);
-  expect(response.body.message.toUpperCase()).not.toContain(MARKER);
-}
 
 it('covers every route of the member API that takes a body', () => {
   const routes = context.server.routeTable.filter(({ url, schema }) => schema.body && !url.startsWith('/staff/'));

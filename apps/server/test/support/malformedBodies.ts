@@ -3,7 +3,7 @@ export const MARKER = 'ECHOMARKER';
 
 const PLACEHOLDER = '<replacement>';
 const NESTING_DEPTH = 20_000;
-const ELEMENT_COUNT = 2000;
+const LONG_ARRAY_BYTES = 400_000;
 
 export interface MalformedBody {
   /** Such as `body.results[0].side`. */
@@ -16,7 +16,11 @@ function listReplacements(value: unknown): string[] {
   const deepArray = `${'['.repeat(NESTING_DEPTH)}"${MARKER}"${']'.repeat(NESTING_DEPTH)}`;
   const common = [deepArray, `"${MARKER}\\u0000"`, `"${MARKER}\\ud800"`];
   const wrongContainers = [`{"${MARKER}": 1}`, `["${MARKER}"]`];
-  if (Array.isArray(value)) return [...common, '7', JSON.stringify(Array(ELEMENT_COUNT).fill(value[0]))];
+  if (Array.isArray(value)) {
+    const [element = null] = value;
+    const elementCount = Math.floor(LONG_ARRAY_BYTES / `${JSON.stringify(element)},`.length);
+    return [...common, '7', JSON.stringify(Array(elementCount).fill(element))];
+  }
   if (typeof value === 'number')
     return [...common, ...wrongContainers, 'true', '1e999', '1e300', '-1e300', '4294967296'];
   if (typeof value === 'object') return [...common, 'true'];
