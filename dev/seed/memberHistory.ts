@@ -1,5 +1,4 @@
 import {
-  addDays,
   countDaysBetween,
   estimateItemSeconds,
   getEpochMsInProgramDay,

@@ -1,6 +1,6 @@
 import type { Assessment, AssessmentTask } from '@fitness/programs';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { runTransaction, type Database, type Queryable } from '../database/database';
+import { definePreparedQuery, runTransaction, type Database, type Queryable } from '../database/database';
 import { assessments, assessmentTasks } from '../database/schema';
 import { incrementRevision, matchRevisionRange, type RevisionRange } from '../history/revisions';
 
@@ -29,12 +29,17 @@ export function insertAssessment(
   });
 }
 
-export async function listAssessments(queryable: Queryable, range: RevisionRange): Promise<Assessment[]> {
-  const rows = await queryable
+const getListQuery = definePreparedQuery((database) =>
+  database
     .select()
     .from(assessments)
-    .where(matchRevisionRange(assessments, range))
-    .orderBy(assessments.revision);
+    .where(matchRevisionRange(assessments))
+    .orderBy(assessments.revision)
+    .prepare('listAssessments'),
+);
+
+export async function listAssessments(database: Database, range: RevisionRange): Promise<Assessment[]> {
+  const rows = await getListQuery(database).execute(range);
   return rows.map(({ id, taskId, typeId, createdAt, metrics, checksum }) => ({
     id,
     taskId,
@@ -54,10 +59,15 @@ export async function listAssessmentIds(queryable: Queryable, memberId: string):
   return rows.map(({ id }) => id);
 }
 
-export function listOpenAssessmentTasks(queryable: Queryable, memberId: string): Promise<AssessmentTask[]> {
-  return queryable
+const getOpenTasksQuery = definePreparedQuery((database) =>
+  database
     .select({ id: assessmentTasks.id, typeId: assessmentTasks.typeId, dueDate: assessmentTasks.dueDate })
     .from(assessmentTasks)
-    .where(and(eq(assessmentTasks.memberId, memberId), isNull(assessmentTasks.completedAt)))
-    .orderBy(assessmentTasks.dueDate, assessmentTasks.typeId);
+    .where(and(eq(assessmentTasks.memberId, sql.placeholder('memberId')), isNull(assessmentTasks.completedAt)))
+    .orderBy(assessmentTasks.dueDate, assessmentTasks.typeId)
+    .prepare('listOpenAssessmentTasks'),
+);
+
+export function listOpenAssessmentTasks(database: Database, memberId: string): Promise<AssessmentTask[]> {
+  return getOpenTasksQuery(database).execute({ memberId });
 }

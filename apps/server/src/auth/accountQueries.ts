@@ -1,4 +1,4 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Queryable } from '../database/database';
 import { accounts, invites, members } from '../database/schema';
 
@@ -16,9 +16,9 @@ export interface AccountCredentials {
 
 export const accountStatusColumns = { isActive: members.isActive, inviteStatus: invites.status };
 
-async function findAccount(
+export async function findAccountByEmail(
   queryable: Queryable,
-  condition: SQL,
+  email: string,
 ): Promise<(AccountCredentials & AccountStatus) | undefined> {
   const [account] = await queryable
     .select({
@@ -30,14 +30,6 @@ async function findAccount(
     .from(accounts)
     .innerJoin(members, eq(members.id, accounts.memberId))
     .innerJoin(invites, eq(invites.id, accounts.inviteId))
-    .where(condition);
+    .where(eq(accounts.email, email));
   return account;
-}
-
-export function findAccountByEmail(queryable: Queryable, email: string): ReturnType<typeof findAccount> {
-  return findAccount(queryable, eq(accounts.email, email));
-}
-
-export function findAccountById(queryable: Queryable, accountId: string): ReturnType<typeof findAccount> {
-  return findAccount(queryable, eq(accounts.id, accountId));
 }

@@ -15,9 +15,10 @@ import { ApiError } from '../http/ApiError';
 import type { Server } from '../http/server';
 import { getProfile } from '../profile/profileQueries';
 import { limitInviteAttempts, limitSignInAttempts } from '../rateLimits/rateLimits';
-import { findAccountByEmail, findAccountById, type AccountCredentials } from './accountQueries';
+import { findAccountByEmail, type AccountCredentials } from './accountQueries';
 import { assertAccountEnabled } from './memberAccess';
-import { createSignIn, deleteSignIn, findAccountIdByRefreshToken, rotateTokens } from './signIns';
+import { findAccountStatus, revokeRefreshToken, rotateTokens } from './refreshTokens';
+import { createSignIn } from './signIns';
 import { signUp } from './signUp';
 
 export function registerAuthRoutes(server: Server, { database, clock }: Dependencies): void {
@@ -71,9 +72,8 @@ export function registerAuthRoutes(server: Server, { database, clock }: Dependen
       schema: { summary: 'Replace both tokens', body: refreshTokenRequestSchema, response: { 200: tokenPairSchema } },
     },
     async ({ body: { refreshToken } }) => {
-      const accountId = await findAccountIdByRefreshToken(database, refreshToken);
-      const account = accountId && (await findAccountById(database, accountId));
-      if (account) assertAccountEnabled(account);
+      const accountStatus = await findAccountStatus(database, refreshToken);
+      if (accountStatus) assertAccountEnabled(accountStatus);
       const tokens = await rotateTokens(database, refreshToken, clock.now());
       if (!tokens) throw new ApiError(401, 'invalidRefreshToken');
       return tokens;
@@ -87,7 +87,7 @@ export function registerAuthRoutes(server: Server, { database, clock }: Dependen
       schema: { summary: 'End one sign-in', body: refreshTokenRequestSchema, response: { 200: acknowledgementSchema } },
     },
     async ({ body }) => {
-      await deleteSignIn(database, body.refreshToken);
+      await revokeRefreshToken(database, body.refreshToken);
       return ACKNOWLEDGEMENT;
     },
   );

@@ -2,7 +2,8 @@ import type { FastifyRequest } from 'fastify';
 import type { AccessRule } from '../http/accessRules';
 import { ApiError } from '../http/ApiError';
 import type { AccountStatus } from './accountQueries';
-import { findSignIn, invalidatePreviousRefreshToken, type SignIn } from './signIns';
+import { invalidatePreviousRefreshToken } from './refreshTokens';
+import { findSignIn, type SignIn } from './signInLookup';
 
 export type SignedInMember = Pick<SignIn, 'memberId' | 'timeZone' | 'revision'>;
 

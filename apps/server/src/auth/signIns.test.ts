@@ -66,6 +66,20 @@ describe('tokens', () => {
     expect(storedText).not.toContain(refreshToken);
   });
 
+  it('identify their own member when requests are concurrent', async () => {
+    const alex = await createSignedInMember(context, { name: 'Alex Sample' });
+    const riley = await createSignedInMember(context, { name: 'Riley Demo' });
+
+    const responses = await Promise.all([riley.token, 'unknown', alex.token, riley.token].map(getProfile));
+
+    expect(responses.map(({ body }) => body.displayName)).toEqual([
+      'Riley Demo',
+      undefined,
+      'Alex Sample',
+      'Riley Demo',
+    ]);
+  });
+
   it('expire after an hour', async () => {
     const { token } = await createSignedInMember(context);
 

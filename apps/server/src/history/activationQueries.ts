@@ -1,5 +1,5 @@
 import type { ProgramActivation, ScheduleActivation } from '@fitness/programs';
-import type { Queryable } from '../database/database';
+import { definePreparedQuery, type Database, type Queryable } from '../database/database';
 import { programActivations, scheduleActivations } from '../database/schema';
 import { matchRevisionRange, type RevisionRange } from './revisions';
 
@@ -23,18 +23,28 @@ export async function saveScheduleActivation(
     .onConflictDoUpdate({ target: [scheduleActivations.memberId, scheduleActivations.effectiveDate], set: row });
 }
 
-export function listProgramActivations(queryable: Queryable, range: RevisionRange): Promise<ProgramActivation[]> {
-  return queryable
+const getProgramActivationsQuery = definePreparedQuery((database) =>
+  database
     .select({ effectiveDate: programActivations.effectiveDate, version: programActivations.version })
     .from(programActivations)
-    .where(matchRevisionRange(programActivations, range))
-    .orderBy(programActivations.effectiveDate);
+    .where(matchRevisionRange(programActivations))
+    .orderBy(programActivations.effectiveDate)
+    .prepare('listProgramActivations'),
+);
+
+export function listProgramActivations(database: Database, range: RevisionRange): Promise<ProgramActivation[]> {
+  return getProgramActivationsQuery(database).execute(range);
 }
 
-export function listScheduleActivations(queryable: Queryable, range: RevisionRange): Promise<ScheduleActivation[]> {
-  return queryable
+const getScheduleActivationsQuery = definePreparedQuery((database) =>
+  database
     .select({ effectiveDate: scheduleActivations.effectiveDate, schedule: scheduleActivations.schedule })
     .from(scheduleActivations)
-    .where(matchRevisionRange(scheduleActivations, range))
-    .orderBy(scheduleActivations.effectiveDate);
+    .where(matchRevisionRange(scheduleActivations))
+    .orderBy(scheduleActivations.effectiveDate)
+    .prepare('listScheduleActivations'),
+);
+
+export function listScheduleActivations(database: Database, range: RevisionRange): Promise<ScheduleActivation[]> {
+  return getScheduleActivationsQuery(database).execute(range);
 }

@@ -1,18 +1,18 @@
 import { MAX_PAGE_SIZE, type PagePosition, type PageQuery } from '@fitness/api-contract';
 import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import type { Queryable } from '../database/database';
+import type { Database, Queryable } from '../database/database';
 import { getOnlyRow } from '../database/rows';
 import { members } from '../database/schema';
 
 type HistoryTable = PgTable & { memberId: PgColumn; revision: PgColumn };
 
 /** The changes to one member's history with a revision in (afterRevision, lastRevision]. */
-export interface RevisionRange {
+export type RevisionRange = {
   memberId: string;
   afterRevision: number;
   lastRevision: number;
-}
+};
 
 export const NEXT_REVISION = sql`${members.revision} + 1`;
 
@@ -29,27 +29,28 @@ export async function incrementRevision(transaction: Queryable, memberId: string
   return getOnlyRow(rows).revision;
 }
 
-export function matchRevisionRange(table: HistoryTable, range: RevisionRange): SQL | undefined {
+/** For a prepared query that is executed with a `RevisionRange`. */
+export function matchRevisionRange(table: HistoryTable): SQL | undefined {
   return and(
-    eq(table.memberId, range.memberId),
-    gt(table.revision, range.afterRevision),
-    lte(table.revision, range.lastRevision),
+    eq(table.memberId, sql.placeholder('memberId')),
+    gt(table.revision, sql.placeholder('afterRevision')),
+    lte(table.revision, sql.placeholder('lastRevision')),
   );
 }
 
 /** Returns one page of the member's rows in `table`, in the order in which they were last written. */
 export async function readHistoryPage<Item>(
-  queryable: Queryable,
+  database: Database,
   { table, memberId, cursor = 0, limit = MAX_PAGE_SIZE }: PageQuery & { table: HistoryTable; memberId: string },
-  listItems: (queryable: Queryable, range: RevisionRange) => Promise<Item[]>,
+  listItems: (database: Database, range: RevisionRange) => Promise<Item[]>,
 ): Promise<PagePosition & { items: Item[] }> {
-  const rows = await queryable
+  const rows = await database
     .select({ revision: sql<number>`${table.revision}` })
     .from(table)
     .where(and(eq(table.memberId, memberId), gt(table.revision, cursor)))
     .orderBy(table.revision)
     .limit(limit + 1);
   const lastRevision = rows.slice(0, limit).at(-1)?.revision ?? cursor;
-  const items = await listItems(queryable, { memberId, afterRevision: cursor, lastRevision });
+  const items = await listItems(database, { memberId, afterRevision: cursor, lastRevision });
   return { items, cursor: lastRevision, hasMore: rows.length > limit };
 }

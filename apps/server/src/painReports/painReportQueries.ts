@@ -1,6 +1,6 @@
 import type { PainReportUpload } from '@fitness/api-contract';
 import type { PainReport } from '@fitness/programs';
-import { runTransaction, type Database, type Queryable } from '../database/database';
+import { definePreparedQuery, runTransaction, type Database } from '../database/database';
 import { painReports } from '../database/schema';
 import { incrementRevision, matchRevisionRange, type RevisionRange } from '../history/revisions';
 
@@ -35,11 +35,16 @@ export function savePainReport(
   });
 }
 
-export async function listPainReports(queryable: Queryable, range: RevisionRange): Promise<PainReport[]> {
-  const rows = await queryable
+const getListQuery = definePreparedQuery((database) =>
+  database
     .select()
     .from(painReports)
-    .where(matchRevisionRange(painReports, range))
-    .orderBy(painReports.revision);
+    .where(matchRevisionRange(painReports))
+    .orderBy(painReports.revision)
+    .prepare('listPainReports'),
+);
+
+export async function listPainReports(database: Database, range: RevisionRange): Promise<PainReport[]> {
+  const rows = await getListQuery(database).execute(range);
   return rows.map(convertPainReportRow);
 }

@@ -1,14 +1,14 @@
 import type { Profile, ProfileUpdate } from '@fitness/api-contract';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { deleteEmailedCode } from '../credentials/emailedCodes';
-import { runTransaction, type Database, type Queryable } from '../database/database';
+import { definePreparedQuery, runTransaction, type Database } from '../database/database';
 import { getOnlyRow } from '../database/rows';
 import { accounts, assessmentTasks, departments, members } from '../database/schema';
 import { saveProgramActivation, saveScheduleActivation } from '../history/activationQueries';
 import { incrementRevision } from '../history/revisions';
 
-export async function getProfile(queryable: Queryable, memberId: string): Promise<Profile> {
-  const rows = await queryable
+const getProfileQuery = definePreparedQuery((database) =>
+  database
     .select({
       id: members.id,
       authUid: accounts.id,
@@ -29,12 +29,16 @@ export async function getProfile(queryable: Queryable, memberId: string): Promis
     .from(accounts)
     .innerJoin(members, eq(members.id, accounts.memberId))
     .innerJoin(departments, eq(departments.id, members.departmentId))
-    .where(eq(accounts.memberId, memberId));
-  const profile = getOnlyRow(rows);
+    .where(eq(accounts.memberId, sql.placeholder('memberId')))
+    .prepare('getProfile'),
+);
+
+export async function getProfile(database: Database, memberId: string): Promise<Profile> {
+  const profile = getOnlyRow(await getProfileQuery(database).execute({ memberId }));
   return { ...profile, createdAt: profile.createdAt.toISOString() };
 }
 
-export function updateProfile(database: Database, memberId: string, update: ProfileUpdate): Promise<Profile> {
+export function updateProfile(database: Database, memberId: string, update: ProfileUpdate): Promise<void> {
   const { shiftSchedule, programActivations = [], scheduleActivations = [], ...accountUpdate } = update;
   return runTransaction(database, async (transaction) => {
     const revision = await incrementRevision(transaction, memberId);
@@ -50,7 +54,6 @@ export function updateProfile(database: Database, memberId: string, update: Prof
     for (const activation of scheduleActivations) {
       await saveScheduleActivation(transaction, { ...activation, memberId, revision });
     }
-    return getProfile(transaction, memberId);
   });
 }
 

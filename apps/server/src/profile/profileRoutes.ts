@@ -21,7 +21,11 @@ export function registerProfileRoutes(server: Server, { database }: Dependencies
         response: { 200: profileSchema },
       },
     },
-    (request) => updateProfile(database, getSignedInMember(request).memberId, request.body),
+    async (request) => {
+      const { memberId } = getSignedInMember(request);
+      await updateProfile(database, memberId, request.body);
+      return getProfile(database, memberId);
+    },
   );
 
   server.delete(

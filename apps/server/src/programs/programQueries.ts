@@ -1,6 +1,6 @@
 import type { DateRange, Program } from '@fitness/programs';
-import { and, desc, eq, gt } from 'drizzle-orm';
-import type { Queryable } from '../database/database';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { definePreparedQuery, type Database, type Queryable } from '../database/database';
 import { excusedRanges, programs } from '../database/schema';
 
 export function convertProgramRow(row: typeof programs.$inferSelect): Program {
@@ -26,20 +26,32 @@ export async function findLatestProgram(queryable: Queryable, memberId: string):
   return row && convertProgramRow(row);
 }
 
-/** Returns the versions after `afterVersion`, oldest first. */
-export async function listPrograms(queryable: Queryable, memberId: string, afterVersion = 0): Promise<Program[]> {
-  const rows = await queryable
+const getProgramsQuery = definePreparedQuery((database) =>
+  database
     .select()
     .from(programs)
-    .where(and(eq(programs.memberId, memberId), gt(programs.version, afterVersion)))
-    .orderBy(programs.version);
+    .where(
+      and(eq(programs.memberId, sql.placeholder('memberId')), gt(programs.version, sql.placeholder('afterVersion'))),
+    )
+    .orderBy(programs.version)
+    .prepare('listPrograms'),
+);
+
+/** Returns the versions after `afterVersion`, oldest first. */
+export async function listPrograms(database: Database, memberId: string, afterVersion = 0): Promise<Program[]> {
+  const rows = await getProgramsQuery(database).execute({ memberId, afterVersion });
   return rows.map(convertProgramRow);
 }
 
-export function listExcusedRanges(queryable: Queryable, memberId: string): Promise<DateRange[]> {
-  return queryable
+const getExcusedRangesQuery = definePreparedQuery((database) =>
+  database
     .select({ startDate: excusedRanges.startDate, endDate: excusedRanges.endDate })
     .from(excusedRanges)
-    .where(eq(excusedRanges.memberId, memberId))
-    .orderBy(excusedRanges.startDate);
+    .where(eq(excusedRanges.memberId, sql.placeholder('memberId')))
+    .orderBy(excusedRanges.startDate)
+    .prepare('listExcusedRanges'),
+);
+
+export function listExcusedRanges(database: Database, memberId: string): Promise<DateRange[]> {
+  return getExcusedRangesQuery(database).execute({ memberId });
 }

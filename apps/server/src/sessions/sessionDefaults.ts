@@ -1,7 +1,7 @@
 import { MAX_SESSION_DURATION_SECONDS, type SessionUpload } from '@fitness/api-contract';
 import { getMemberDate, type ExerciseResult, type IsoDate, type IsoDateTime, type Session } from '@fitness/programs';
 import type { SignedInMember } from '../auth/memberAccess';
-import type { Queryable } from '../database/database';
+import type { Database } from '../database/database';
 import { listScheduleActivations } from '../history/activationQueries';
 
 function applyResultDefaults(result: SessionUpload['results'][number]): ExerciseResult {
@@ -23,11 +23,11 @@ function calculateDurationSeconds(startedAt: IsoDateTime, endedAt: IsoDateTime):
 }
 
 async function calculateProgramDate(
-  queryable: Queryable,
+  database: Database,
   { memberId, revision, timeZone }: SignedInMember,
   startedAt: IsoDateTime,
 ): Promise<IsoDate> {
-  const scheduleActivations = await listScheduleActivations(queryable, {
+  const scheduleActivations = await listScheduleActivations(database, {
     memberId,
     afterRevision: 0,
     lastRevision: revision,
@@ -37,7 +37,7 @@ async function calculateProgramDate(
 
 /** Fills in the fields that an API client may omit. The phone sends them all. */
 export async function applySessionDefaults(
-  queryable: Queryable,
+  database: Database,
   member: SignedInMember,
   upload: SessionUpload,
   now: Date,
@@ -50,7 +50,7 @@ export async function applySessionDefaults(
     ...upload,
     startedAt,
     endedAt,
-    programDate: upload.programDate ?? (await calculateProgramDate(queryable, member, startedAt)),
+    programDate: upload.programDate ?? (await calculateProgramDate(database, member, startedAt)),
     durationSeconds: upload.durationSeconds ?? calculateDurationSeconds(startedAt, endedAt),
     results: upload.results.map(applyResultDefaults),
   };

@@ -1,6 +1,6 @@
 import type { Session } from '@fitness/programs';
 import { eq, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Database, type Queryable } from '../database/database';
+import { definePreparedQuery, type Database } from '../database/database';
 import { members, sessions } from '../database/schema';
 import { matchRevisionRange, NEXT_REVISION, type RevisionRange } from '../history/revisions';
 
@@ -68,11 +68,16 @@ export async function insertSession(
   return rowCount === 1;
 }
 
-export async function listSessions(queryable: Queryable, range: RevisionRange): Promise<Session[]> {
-  const rows = await queryable
+const getListQuery = definePreparedQuery((database) =>
+  database
     .select()
     .from(sessions)
-    .where(matchRevisionRange(sessions, range))
-    .orderBy(sessions.revision);
+    .where(matchRevisionRange(sessions))
+    .orderBy(sessions.revision)
+    .prepare('listSessions'),
+);
+
+export async function listSessions(database: Database, range: RevisionRange): Promise<Session[]> {
+  const rows = await getListQuery(database).execute(range);
   return rows.map(convertSessionRow);
 }

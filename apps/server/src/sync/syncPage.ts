@@ -1,7 +1,7 @@
 import { MAX_PAGE_SIZE, type SyncPage, type SyncQuery } from '@fitness/api-contract';
 import { listAssessments, listOpenAssessmentTasks } from '../assessments/assessmentQueries';
 import type { SignedInMember } from '../auth/memberAccess';
-import type { Queryable } from '../database/database';
+import type { Database } from '../database/database';
 import { listProgramActivations, listScheduleActivations } from '../history/activationQueries';
 import type { RevisionRange } from '../history/revisions';
 import { listPainReports } from '../painReports/painReportQueries';
@@ -16,7 +16,7 @@ function getPageRange({ memberId, revision }: SignedInMember, cursor: number): R
 }
 
 export async function readSyncPage(
-  queryable: Queryable,
+  database: Database,
   member: SignedInMember,
   { cursor = 0, programVersion = 0 }: SyncQuery,
 ): Promise<SyncPage> {
@@ -24,15 +24,15 @@ export async function readSyncPage(
   const range = getPageRange(member, cursor);
   const hasChanges = range.lastRevision > range.afterRevision;
   return {
-    profile: await getProfile(queryable, memberId),
-    openAssessmentTasks: await listOpenAssessmentTasks(queryable, memberId),
-    excusedRanges: await listExcusedRanges(queryable, memberId),
-    programs: await listPrograms(queryable, memberId, programVersion),
-    programActivations: hasChanges ? await listProgramActivations(queryable, range) : [],
-    scheduleActivations: hasChanges ? await listScheduleActivations(queryable, range) : [],
-    sessions: hasChanges ? await listSessions(queryable, range) : [],
-    assessments: hasChanges ? await listAssessments(queryable, range) : [],
-    painReports: hasChanges ? await listPainReports(queryable, range) : [],
+    profile: await getProfile(database, memberId),
+    openAssessmentTasks: await listOpenAssessmentTasks(database, memberId),
+    excusedRanges: await listExcusedRanges(database, memberId),
+    programs: await listPrograms(database, memberId, programVersion),
+    programActivations: hasChanges ? await listProgramActivations(database, range) : [],
+    scheduleActivations: hasChanges ? await listScheduleActivations(database, range) : [],
+    sessions: hasChanges ? await listSessions(database, range) : [],
+    assessments: hasChanges ? await listAssessments(database, range) : [],
+    painReports: hasChanges ? await listPainReports(database, range) : [],
     cursor: range.lastRevision,
     hasMore: range.lastRevision < member.revision,
   };
