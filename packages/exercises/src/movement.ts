@@ -21,7 +21,7 @@ export interface Condition {
 }
 
 /** A condition of good form. A rep that violates it at its peak is rejected with `reason`. */
-export interface Compensation extends Condition {
+interface Compensation extends Condition {
   reason: RejectionReason;
 }
 

@@ -59,7 +59,7 @@ const FAULTY_REPS = [
   ['hipHinge', 'squatting', { spine: 144, rightLeg: [82, -29, 90], leftLeg: [82, -29, 90] }],
   ['standingMarch', 'trunkLean', { spine: 160 }],
   ['standingMarch', 'stanceKneeBend', { leftLeg: [20, -20, 90] }],
-  ['standingHipAbduction', 'trunkLean', { spine: [180, -30], rightLeg: [[0, 68], [0, 68], 90] }],
+  ['standingHipAbduction', 'trunkLean', { spine: [180, -35], rightLeg: [[0, 70], [0, 70], 90] }],
   ['standingHipAbduction', 'hipHike', { rightLeg: [[0, 85], [0, 85], 90] }],
   ['standingHipAbduction', 'kneeBend', { rightLeg: [[0, 50], 0, 90] }],
   ['ankleRock', 'heelLift', { rightLeg: [92, -55, 60] }],

@@ -16,7 +16,7 @@ export interface FinishedAttempt extends Attempt {
   endSample: Sample;
 }
 
-export interface AttemptUpdate {
+interface AttemptUpdate {
   attempt: Attempt | null;
   finishedAttempt: FinishedAttempt | null;
 }

@@ -27,7 +27,7 @@ export type PositionHint =
   | 'getIntoPosition'
   | 'lowFrameRate';
 
-export interface PositionContext {
+interface PositionContext {
   isCounting: boolean;
   isInStartRange: boolean;
   /** Whether the member may be outside the start range: during an attempt or a hold. */

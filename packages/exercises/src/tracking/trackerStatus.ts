@@ -12,7 +12,7 @@ import { calculateBodySize, type PositionHint } from './positionCheck';
 import { findPeak } from './sample';
 import { getHold, type Tracker } from './tracker';
 
-export type RepPhase = 'start' | 'moving' | 'target' | 'returning';
+type RepPhase = 'start' | 'moving' | 'target' | 'returning';
 
 /** What the session screen shows for the latest frame. */
 export interface TrackerStatus {

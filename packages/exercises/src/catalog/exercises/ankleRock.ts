@@ -7,7 +7,7 @@ import { PLACEMENTS } from '../placements';
 
 // prettier-ignore
 const START_POSE: FigurePose = {
-  view: { azimuth: 20, elevation: 4 }, spine: 179, neck: 177,
+  view: { azimuth: 12, elevation: 4 }, spine: 179, neck: 177,
   rightArm: [[-42, 26], [44, -26], [58, -14]], leftArm: [[-42, -26], [44, 26], [50, 44]],
   rightLeg: [90, 7, 90], leftLeg: [4, -111, 10],
 };

@@ -58,7 +58,7 @@ export const inclinePushUp = defineExercise({
     orientation: 'prone',
     conditions: [{ measure: measureBodyTilt, min: 20, max: 90 }],
     compensations: [
-      { reason: 'hipSag', measure: measureHipAngle, max: 210 },
+      { reason: 'hipSag', measure: measureHipAngle, max: 215 },
       { reason: 'hipPike', measure: measureHipAngle, min: 145 },
       { reason: 'kneeBend', measure: measureKneeAngle, min: 145 },
     ],

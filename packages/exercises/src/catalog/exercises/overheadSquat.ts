@@ -53,7 +53,7 @@ export const overheadSquat = defineExercise({
     compensations: [
       { reason: 'tooShallow', measure: measureThighPitch, min: 70 },
       { reason: 'trunkLean', measure: measureTrunkToShinAngle, max: 25 },
-      { reason: 'armsFalling', measure: measureArmDrop, max: 70 },
+      { reason: 'armsFalling', measure: measureArmDrop, max: 75 },
     ],
   },
 });

@@ -2,7 +2,7 @@ import type { FigurePose } from '@fitness/design-system';
 import { measureKneeOverToe, measureStride } from '../../body/distanceMeasures';
 import { measureKneeAngle, measureKneeAsymmetry } from '../../body/jointMeasures';
 import { applyToOtherSide } from '../../body/measures';
-import { measureBodyTilt, measureTrunkTilt } from '../../body/tiltMeasures';
+import { measureTrunkTilt } from '../../body/tiltMeasures';
 import { KNEE_ANGLE } from '../angles';
 import { ON_FEET, WORKING_FOOT_IN_FRONT } from '../conditions';
 import { defineExercise } from '../define';
@@ -50,7 +50,6 @@ export const splitSquat = defineExercise({
     compensations: [
       { reason: 'trunkLean', measure: measureTrunkTilt, max: 25, isRelativeToStart: true },
       { reason: 'kneeForward', measure: measureKneeOverToe, max: 0.2 },
-      { reason: 'trunkLean', measure: measureBodyTilt, max: 0 },
       { reason: 'shortStride', measure: measureStride, min: 0.8 },
       { reason: 'kneeForward', measure: measureKneeAsymmetry, max: 35 },
       { reason: 'tooShallow', measure: applyToOtherSide(measureKneeAngle), max: 115 },

@@ -44,7 +44,7 @@ export const squat = defineExercise({
     compensations: [
       { reason: 'trunkLean', measure: measureTrunkTilt, max: 50, isRelativeToStart: true },
       { reason: 'kneeForward', measure: measureShinTilt, max: 45, isRelativeToStart: true },
-      { reason: 'heelLift', measure: measureFootSlope, max: 25, isRelativeToStart: true },
+      { reason: 'heelLift', measure: measureFootSlope, max: 30, isRelativeToStart: true },
     ],
   },
 });

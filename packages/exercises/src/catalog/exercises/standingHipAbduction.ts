@@ -46,7 +46,7 @@ export const standingHipAbduction = defineExercise({
     orientation: 'upright',
     conditions: [TRUNK_UPRIGHT],
     compensations: [
-      { reason: 'trunkLean', measure: measureTrunkTilt, min: -25, max: 15 },
+      { reason: 'trunkLean', measure: measureTrunkTilt, min: -30, max: 15 },
       { reason: 'trunkLean', measure: measureShoulderTilt, max: 15, isRelativeToStart: true },
       { reason: 'hipHike', measure: measureLegPitch, max: 70, isRelativeToStart: true },
       { reason: 'kneeBend', measure: measureKneeAngle, min: 140 },
