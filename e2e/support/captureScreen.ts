@@ -25,7 +25,7 @@ export async function captureScreen(page: Page, name: string, { fullPage = false
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await waitForPaint(page);
-    await page.screenshot({ path: `screenshots/${name}.${colorScheme}.png`, animations: 'disabled', fullPage });
     expect.soft(await listAxeViolations(page), `axe violations on ${name}.${colorScheme}`).toEqual([]);
+    await page.screenshot({ path: `screenshots/${name}.${colorScheme}.png`, animations: 'disabled', fullPage });
   }
 }
