@@ -1,50 +1,9 @@
-import type { ProgramItem } from '@fitness/programs';
 import { describe, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
-import { createSampleProgram, createSampleSession } from '../../../test/data/sampleRecords';
-import { readSavedRecords, seedSignedInMember, type MemberSeed } from '../../../test/data/seedSignedInMember';
-import { createTestServices } from '../../../test/fakes/testServices';
-import { renderApp } from '../../../test/renderApp';
-import { createScriptedPoseCamera } from '../../../test/scriptedPose/createScriptedPoseCamera';
-import { createScriptedCamera } from '../../../test/scriptedPose/scriptedCamera';
-import type { ScriptedRep } from '../../../test/scriptedPose/scriptedMember';
-import type { PermissionStatus } from '../../services/Permission';
-
-interface SessionOptions extends MemberSeed {
-  items?: Partial<ProgramItem>[];
-  url?: string;
-  cameraPermission?: PermissionStatus;
-}
-
-/** By default, the program has 10 squats. */
-async function renderSession({ items, url = '/session', cameraPermission = 'granted', ...seed }: SessionOptions = {}) {
-  const camera = createScriptedCamera();
-  const PoseCamera = createScriptedPoseCamera(camera);
-  const services = await createTestServices({ PoseCamera });
-  services.cameraPermission.status = cameraPermission;
-  await seedSignedInMember(services, { programs: [createSampleProgram({ items })], ...seed });
-  await renderApp({ services, url });
-  return {
-    services,
-    camera,
-    getCameraProps: () => screen.UNSAFE_getByType(PoseCamera).props,
-    performReps: (reps: number | ScriptedRep[]) => act(async () => camera.performReps(reps, services.clock)),
-    advanceClock: (durationMs: number) => act(async () => services.clock.advanceBy(durationMs)),
-  };
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function startSession(options?: SessionOptions) {
-  const session = await renderSession(options);
-  await pressButton('I’m ready');
-  return session;
-}
+import { readSavedRecords } from '../../../test/data/seedSignedInMember';
+import { pressButton, renderSession, startSession } from '../../../test/renderSession';
 
 describe('camera permission', () => {
   it('is requested after the primer', async () => {
@@ -280,54 +239,5 @@ describe('assessment', () => {
       assessments: [],
       painReports: [{ sessionId: null, exerciseId: 'forwardBendRange' }],
     });
-  });
-});
-
-describe('summary', () => {
-  function renderSummary(session: Parameters<typeof createSampleSession>[0], items?: Partial<ProgramItem>[]) {
-    return renderSession({
-      url: '/summary/session1',
-      items,
-      sessions: [createSampleSession({ id: 'session1', ...session })],
-    });
-  }
-
-  it('notes what remains of today', async () => {
-    await renderSummary({ endReason: 'timeLimit', results: [{ repsVerified: 6 }] });
-
-    expect(screen.getByText('Remaining: Squat, 4 reps')).toBeOnTheScreen();
-  });
-
-  it('notes an item that did not fit under the cap', async () => {
-    await renderSummary({}, [{}, { exerciseId: 'hipHinge', reps: 8 }]);
-
-    expect(screen.getByText('Remaining: Hip hinge, 8 reps')).toBeOnTheScreen();
-  });
-
-  it.each([{ endReason: 'pain' }, { programDate: '2027-01-13' }] as const)(
-    'notes no remainder for %o',
-    async (session) => {
-      await renderSummary({ ...session, results: [{ repsVerified: 6 }] });
-
-      expect(screen.getByLabelText('6 of 10 reps verified')).toBeOnTheScreen();
-      expect(screen.queryByText(/Remaining/)).toBeNull();
-    },
-  );
-
-  it('shows the streak when today is adherent', async () => {
-    await renderSummary({});
-
-    expect(screen.getByText('1-day streak')).toBeOnTheScreen();
-  });
-
-  it('adds both sides of an item into one row', async () => {
-    const results = [
-      { exerciseId: 'splitSquat', side: 'left', repsVerified: 10, repsRejected: 1, meanQuality: 0.9 },
-      { exerciseId: 'splitSquat', side: 'right', repsVerified: 5, repsRejected: 2, meanQuality: 0.6 },
-    ] as const;
-
-    await renderSummary({ results: results.map((result) => ({ ...result, programItemId: 'item1' })) });
-
-    expect(screen.getByText('3 rejected · 80% quality')).toBeOnTheScreen();
   });
 });
