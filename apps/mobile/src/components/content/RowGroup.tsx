@@ -1,7 +1,7 @@
-import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from '../layout/Card';
-import { Divider } from '../layout/Divider';
+import { DividedList } from './DividedList';
 
 interface RowGroupProps extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
@@ -11,12 +11,7 @@ interface RowGroupProps extends PropsWithChildren {
 export function RowGroup({ children, style }: RowGroupProps): ReactNode {
   return (
     <Card style={[styles.card, style]}>
-      {Children.map(Children.toArray(children), (row, index) => (
-        <>
-          {index > 0 && <Divider />}
-          {row}
-        </>
-      ))}
+      <DividedList>{children}</DividedList>
     </Card>
   );
 }

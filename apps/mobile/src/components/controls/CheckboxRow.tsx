@@ -1,11 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme';
 import { Icon } from '../content/Icon';
 import { Row } from '../content/Row';
-import { Pressable } from './Pressable';
+import { SelectionPressable } from './SelectionPressable';
 
 function Checkbox({ isChecked }: { isChecked: boolean }): ReactNode {
   const { colors } = useTheme();
@@ -24,17 +23,15 @@ interface CheckboxRowProps {
 }
 
 export function CheckboxRow({ title, isChecked, onChange }: CheckboxRowProps): ReactNode {
-  const { haptics } = useServices();
-
-  function toggleCheckbox(): void {
-    haptics.playEffect('selection');
-    onChange(!isChecked);
-  }
-
   return (
-    <Pressable role="checkbox" aria-label={title} aria-checked={isChecked} onPress={toggleCheckbox}>
+    <SelectionPressable
+      role="checkbox"
+      aria-label={title}
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+    >
       <Row title={title} leading={<Checkbox isChecked={isChecked} />} />
-    </Pressable>
+    </SelectionPressable>
   );
 }
 

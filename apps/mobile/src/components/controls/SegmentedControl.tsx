@@ -1,10 +1,9 @@
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@fitness/design-system';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme';
 import { Text } from '../content/Text';
-import { Pressable } from './Pressable';
+import { SelectionPressable } from './SelectionPressable';
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
@@ -20,23 +19,17 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
-  const { haptics } = useServices();
-
-  function selectValue(nextValue: Value): void {
-    haptics.playEffect('selection');
-    onChange(nextValue);
-  }
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceRaised }]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable
+          <SelectionPressable
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => selectValue(option.value)}
+            onPress={() => onChange(option.value)}
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.text }]}>
@@ -44,7 +37,7 @@ export function SegmentedControl<Value extends string>({
                 {option.label}
               </Text>
             </View>
-          </Pressable>
+          </SelectionPressable>
         );
       })}
     </View>

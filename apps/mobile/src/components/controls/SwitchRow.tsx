@@ -3,10 +3,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme';
 import { Row } from '../content/Row';
-import { Pressable } from './Pressable';
+import { SelectionPressable } from './SelectionPressable';
 
 const THUMB_TRAVEL = 20;
 
@@ -34,17 +33,16 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ title, subtitle, icon, isOn, onChange }: SwitchRowProps): ReactNode {
-  const { haptics } = useServices();
-
-  function toggleSwitch(): void {
-    haptics.playEffect('selection');
-    onChange(!isOn);
-  }
-
   return (
-    <Pressable role="switch" aria-label={title} accessibilityHint={subtitle} aria-checked={isOn} onPress={toggleSwitch}>
+    <SelectionPressable
+      role="switch"
+      aria-label={title}
+      accessibilityHint={subtitle}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+    >
       <Row title={title} subtitle={subtitle} icon={icon} trailing={<SwitchTrack isOn={isOn} />} />
-    </Pressable>
+    </SelectionPressable>
   );
 }
 

@@ -5,8 +5,8 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, Divider, HeroCard, IconTile, LoopingFigure, Row, Sheet } from '../../components';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button, DividedList, HeroCard, IconTile, LoopingFigure, Row, Sheet } from '../../components';
 import { formatDueDays, formatLongPrescription } from './prescriptionTexts';
 import type { RoutineItem } from './routineItems';
 
@@ -31,29 +31,25 @@ export function ExerciseSheet({ routineItem: { item, exercise }, program, onClos
       <HeroCard style={styles.card} contentStyle={[styles.demonstration, { height }]}>
         <LoopingFigure movement={exercise} side={item.side === 'each' ? null : item.side} range={item} />
       </HeroCard>
-      <View>
+      <DividedList>
         <Row
           title={formatLongPrescription(item, exercise.stageCount)}
           subtitle={formatDueDays(item)}
           leading={<IconTile icon={CalendarDays} />}
         />
-        <Divider />
         {program.focusAreas.length > 0 && (
-          <>
-            <Row
-              title={formatFocusAreas(program.focusAreas)}
-              subtitle="Your program’s focus"
-              leading={<IconTile icon={Target} />}
-            />
-            <Divider />
-          </>
+          <Row
+            title={formatFocusAreas(program.focusAreas)}
+            subtitle="Your program’s focus"
+            leading={<IconTile icon={Target} />}
+          />
         )}
         <Row
           title={program.prescribedBy}
           subtitle="Prescribed this program"
           leading={<IconTile icon={Stethoscope} />}
         />
-      </View>
+      </DividedList>
     </Sheet>
   );
 }

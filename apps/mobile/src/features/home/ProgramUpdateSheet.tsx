@@ -2,12 +2,11 @@ import { getExercise, isExerciseId } from '@fitness/exercises';
 import type { Program } from '@fitness/programs';
 import { useIsFocused } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
-import { Fragment, useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
 import {
   Button,
   Chip,
-  Divider,
+  DividedList,
   ExerciseThumbnail,
   formatCount,
   IconTile,
@@ -79,14 +78,11 @@ export function ProgramUpdateSheet({ program }: { program: Program }): ReactNode
       description={describeUpdate(program.prescribedBy, changes.length)}
       footer={<Button label="Got it" onPress={dismissSheet} />}
     >
-      <View>
-        {changes.map((change, index) => (
-          <Fragment key={`${change.kind}:${change.item.id}`}>
-            {index > 0 && <Divider />}
-            <ChangeRow change={change} />
-          </Fragment>
+      <DividedList>
+        {changes.map((change) => (
+          <ChangeRow key={`${change.kind}:${change.item.id}`} change={change} />
         ))}
-      </View>
+      </DividedList>
     </Sheet>
   );
 }

@@ -11,8 +11,8 @@ import {
   CheckboxRow,
   IconTile,
   NavigationBar,
-  Notice,
   RowGroup,
+  SaveFailureNotice,
   Screen,
   ScreenTitle,
   Sheet,
@@ -82,9 +82,7 @@ export function SafetyNoticeScreen(): ReactNode {
       }
       footer={
         <>
-          {hasSaveFailed && (
-            <Notice isAlert title="That wasn’t saved" description="Free up some space on this phone, then try again." />
-          )}
+          {hasSaveFailed && <SaveFailureNotice />}
           <RowGroup style={styles.checkbox}>
             <CheckboxRow title="I have read and understand this notice" isChecked={isChecked} onChange={setIsChecked} />
           </RowGroup>

@@ -2,9 +2,8 @@ import { MIN_TARGET_SIZE, RADII, SPACING } from '@fitness/design-system';
 import type { Exercise } from '@fitness/exercises';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CheckBadge, ExerciseThumbnail, Icon, Pressable, Row, Sheet, Text } from '../../components';
-import { useServices } from '../../services/ServicesContext';
+import { StyleSheet } from 'react-native';
+import { ExerciseThumbnail, Icon, Pressable, RadioList, Sheet, Text } from '../../components';
 import { useTheme } from '../../theme';
 
 interface ExercisePickerProps {
@@ -15,11 +14,9 @@ interface ExercisePickerProps {
 
 export function ExercisePicker({ exercises, value, onChange }: ExercisePickerProps): ReactNode {
   const { colors } = useTheme();
-  const { haptics } = useServices();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectExercise(exercise: Exercise): void {
-    haptics.playEffect('selection');
     onChange(exercise);
     setIsOpen(false);
   }
@@ -37,22 +34,16 @@ export function ExercisePicker({ exercises, value, onChange }: ExercisePickerPro
         <Icon icon={ChevronDown} size={18} isScalable />
       </Pressable>
       <Sheet isVisible={isOpen} onClose={() => setIsOpen(false)} overline="Rep quality" title="Choose an exercise">
-        <View role="radiogroup" aria-label="Exercise">
-          {exercises.map((exercise) => (
-            <Pressable
-              key={exercise.id}
-              role="radio"
-              aria-checked={exercise === value}
-              onPress={() => selectExercise(exercise)}
-            >
-              <Row
-                title={exercise.name}
-                leading={<ExerciseThumbnail movement={exercise} />}
-                trailing={exercise === value && <CheckBadge variant="inverse" />}
-              />
-            </Pressable>
-          ))}
-        </View>
+        <RadioList
+          label="Exercise"
+          options={exercises.map((exercise) => ({
+            value: exercise,
+            title: exercise.name,
+            leading: <ExerciseThumbnail movement={exercise} />,
+          }))}
+          value={value}
+          onChange={selectExercise}
+        />
       </Sheet>
     </>
   );

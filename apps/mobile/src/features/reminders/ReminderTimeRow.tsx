@@ -1,8 +1,7 @@
 import { formatTimeOfDay, type TimeOfDay } from '@fitness/programs';
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
-import { Button, Row, SegmentedControl, Sheet } from '../../components';
-import { HourGrid } from '../shifts/HourGrid';
+import { Button, HourGrid, Row, SegmentedControl, Sheet } from '../../components';
 
 const DEFAULT_TIME: TimeOfDay = { hour: 10, minute: 0 };
 const MINUTE_OPTIONS = ['0', '15', '30', '45'].map((value) => ({ value, label: `:${value.padStart(2, '0')}` }));

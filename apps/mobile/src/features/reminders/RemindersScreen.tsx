@@ -14,12 +14,12 @@ import {
   Notice,
   Row,
   RowGroup,
+  SaveFailureNotice,
   Screen,
   ScreenTitle,
   SwitchRow,
 } from '../../components';
 import { useServices } from '../../services/ServicesContext';
-import { SaveFailureNotice } from '../profile/SaveFailureNotice';
 import { ReminderPreview } from './ReminderPreview';
 import { ReminderTimeRow } from './ReminderTimeRow';
 import { useReminderSettings } from './useReminderSettings';

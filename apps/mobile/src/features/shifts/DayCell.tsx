@@ -2,7 +2,7 @@ import { MIN_TARGET_SIZE, RADII, type ColorToken } from '@fitness/design-system'
 import { DAYS_PER_WEEK } from '@fitness/programs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
-import { Pressable, Text } from '../../components';
+import { SelectionPressable, Text } from '../../components';
 import { useTheme } from '../../theme';
 
 export const DAY_CELL_WIDTH: DimensionValue = `${Math.floor(10_000 / DAYS_PER_WEEK) / 100}%`;
@@ -30,7 +30,7 @@ export function DayCell({ text, label, variant, isToday, isFlipped, isDisabled, 
   const { colors } = useTheme();
   const palette = PALETTES[variant];
   return (
-    <Pressable
+    <SelectionPressable
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
@@ -48,7 +48,7 @@ export function DayCell({ text, label, variant, isToday, isFlipped, isDisabled, 
         </Text>
         {isToday && <View style={[styles.todayMark, { backgroundColor: colors[palette.text] }]} />}
       </View>
-    </Pressable>
+    </SelectionPressable>
   );
 }
 

@@ -2,7 +2,7 @@ import { RADII, SPACING } from '@fitness/design-system';
 import type { ShiftPattern } from '@fitness/programs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Card, CheckBadge, Pressable, Spacer, Text } from '../../components';
+import { Card, CheckBadge, SelectionPressable, Spacer, Text } from '../../components';
 import { useIsLargeText, useTheme } from '../../theme';
 
 const PREVIEW_DAY_COUNT = 9;
@@ -41,7 +41,7 @@ export function PatternCard({ name, description, pattern, isSelected, onPress }:
   const isLargeText = useIsLargeText();
   const selectedOutline = [styles.selected, { outlineColor: isDark ? colors.accent : colors.text }];
   return (
-    <Pressable
+    <SelectionPressable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
@@ -64,7 +64,7 @@ export function PatternCard({ name, description, pattern, isSelected, onPress }:
         <Spacer />
         <PatternPreview pattern={pattern} />
       </Card>
-    </Pressable>
+    </SelectionPressable>
   );
 }
 

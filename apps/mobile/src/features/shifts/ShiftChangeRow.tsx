@@ -1,8 +1,7 @@
 import { formatTimeOfDay } from '@fitness/programs';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
-import { Row, RowGroup, Sheet } from '../../components';
-import { HourGrid } from './HourGrid';
+import { HourGrid, Row, RowGroup, Sheet } from '../../components';
 
 export function ShiftChangeRow({ hour, onChange }: { hour: number; onChange: (hour: number) => void }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);

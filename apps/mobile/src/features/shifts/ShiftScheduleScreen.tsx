@@ -1,7 +1,15 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
-import { Button, Footnote, NavigationBar, Screen, ScreenTitle, SegmentedControl, Sheet } from '../../components';
-import { SaveFailureNotice } from '../profile/SaveFailureNotice';
+import {
+  Button,
+  Footnote,
+  NavigationBar,
+  SaveFailureNotice,
+  Screen,
+  ScreenTitle,
+  SegmentedControl,
+  Sheet,
+} from '../../components';
 import { PatternPicker } from './PatternPicker';
 import { RemoveScheduleButton } from './RemoveScheduleButton';
 import { ShiftCalendar, type CalendarMode } from './ShiftCalendar';
