@@ -75,7 +75,7 @@ export function ActivityCard({
 
 const styles = StyleSheet.create({
   content: { minHeight: 215, paddingBottom: 10 },
-  illustration: { position: 'absolute', top: 28, bottom: 0, left: '43%', right: SPACING.xs },
+  illustration: { position: 'absolute', top: 28, bottom: 0, left: 148, right: SPACING.xs },
   overline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   overlineText: { flexShrink: 1 },
   titles: { marginVertical: SPACING.xxs, gap: SPACING.xxs },

@@ -10,6 +10,8 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Sizes each segment to its label. Required inside a row, where Yoga gives growing segments the row's whole width. */
+  isCompact?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -17,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isCompact,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
 
@@ -30,7 +33,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isCompact && styles.growing]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.text }]}>
               <Text variant="bodyStrong" size={15} maxScale={1.5} color={isSelected ? 'background' : 'textSecondary'}>
@@ -46,7 +49,8 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: SPACING.xxs, borderRadius: RADII.tile },
-  target: { flexGrow: 1, minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, paddingVertical: SPACING.xxs },
+  growing: { flexGrow: 1 },
+  target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, paddingVertical: SPACING.xxs },
   segment: {
     flexGrow: 1,
     paddingHorizontal: SPACING.sm,

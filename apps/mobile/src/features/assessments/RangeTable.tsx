@@ -7,7 +7,7 @@ import { useIsLargeText } from '../../theme';
 import { formatHistoryDate } from '../history/formatHistoryDate';
 import type { AssessmentResult } from './loadAssessmentResult';
 import type { AssessmentRecord } from './loadAssessments';
-import { findDegrees, formatDegrees } from './rangeValues';
+import { findDegrees, formatDegrees, SIDE_LABELS } from './rangeValues';
 
 interface TableRowProps extends Pick<ComponentProps<typeof Text>, 'variant' | 'color'> {
   label: string;
@@ -17,15 +17,17 @@ interface TableRowProps extends Pick<ComponentProps<typeof Text>, 'variant' | 'c
 function TableRow({ label, cells, ...textProps }: TableRowProps): ReactNode {
   const isLargeText = useIsLargeText();
   return (
-    <View accessible style={styles.row}>
-      <Text {...textProps} style={isLargeText ? styles.stackedLabel : styles.fill}>
+    <View accessible style={[styles.row, !isLargeText && styles.inline]}>
+      <Text {...textProps} style={!isLargeText && styles.fill}>
         {label}
       </Text>
-      {cells.map((cell, index) => (
-        <Text key={index} {...textProps} style={isLargeText ? styles.fill : styles.cell}>
-          {cell}
-        </Text>
-      ))}
+      <View style={styles.inline}>
+        {cells.map((cell, index) => (
+          <Text key={index} {...textProps} style={isLargeText ? styles.fill : styles.cell}>
+            {cell}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
@@ -53,7 +55,7 @@ export function RangeTable({
     <RowGroup>
       <TableRow
         label="Date"
-        cells={record.type.isPerSide ? ['Left', 'Right', 'Gap'] : ['Range']}
+        cells={record.type.isPerSide ? [SIDE_LABELS.left, SIDE_LABELS.right, 'Gap'] : ['Range']}
         variant="overline"
         color="textTertiary"
       />
@@ -74,8 +76,8 @@ export function RangeTable({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 11, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  row: { paddingVertical: 11 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  stackedLabel: { width: '100%' },
   cell: { minWidth: 56, textAlign: 'right' },
 });

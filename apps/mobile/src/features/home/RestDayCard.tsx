@@ -58,8 +58,8 @@ export function RestDayCard({ nextRoutine, today }: { nextRoutine: Routine | nul
 const styles = StyleSheet.create({
   content: { minHeight: 215, paddingBottom: 10 },
   footer: { paddingHorizontal: 18 },
-  figure: { position: 'absolute', left: '42%', right: SPACING.xxs, bottom: 0, height: 124 },
+  figure: { position: 'absolute', left: 146, right: SPACING.xxs, bottom: 0, height: 124 },
   moon: { position: 'absolute', top: 22, right: SPACING.xl },
-  title: { lineHeight: 58, marginVertical: 6 },
+  title: { lineHeight: 60, marginVertical: SPACING.xxs },
   caption: { width: 126 },
 });

@@ -49,6 +49,7 @@ export function PreferencesGroup(): ReactNode {
               label="Default camera"
               options={CAMERA_OPTIONS}
               value={defaultCamera}
+              isCompact
               onChange={(facing) => updatePreferences({ defaultCamera: facing })}
             />
           }
