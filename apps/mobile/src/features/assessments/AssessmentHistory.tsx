@@ -26,7 +26,7 @@ export function AssessmentHistory({
             subtitle={`${formatHistoryDate(record.date, today)} · ${summarizeRanges(record)}`}
             trailing={<SyncStateChip syncState={record.syncState} />}
             hasChevron={false}
-            onPress={() => router.push(`/assessment-result/${record.id}`)}
+            onPress={() => router.navigate(`/assessment-result/${record.id}`)}
           />
         ))}
       </RowGroup>

@@ -31,7 +31,7 @@ export function TaskCard({ task: { id, type, dueDate }, today, isPrimary }: Task
           variant={isPrimary ? 'primary' : 'secondary'}
           icon={Play}
           isIconFilled
-          onPress={() => router.push(`/assessment-run/${id}`)}
+          onPress={() => router.navigate(`/assessment-run/${id}`)}
         />
       }
     />

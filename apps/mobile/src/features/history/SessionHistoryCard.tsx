@@ -30,7 +30,7 @@ export function SessionHistoryCard({ session, today, timeZone }: SessionHistoryC
         }
         title={`${formatHistoryDate(session.programDate, today)} · ${formatTime(session.startedAt, timeZone)}`}
         subtitle={`${repsVerified} of ${repsPrescribed} reps in ${formatDuration(session.durationSeconds)}`}
-        onPress={() => router.push(`/summary/${session.id}`)}
+        onPress={() => router.navigate(`/summary/${session.id}`)}
       >
         <View style={styles.chips}>
           <EndReasonChip session={session} />

@@ -98,12 +98,12 @@ export function NoProgram({ home }: { home: HomeData }): ReactNode {
         <Row
           title={shiftSchedule ? 'Check your shift schedule' : 'Set your shift schedule'}
           leading={<IconTile icon={CalendarDays} />}
-          onPress={() => router.push('/shift-schedule')}
+          onPress={() => router.navigate('/shift-schedule')}
         />
         <Row
           title="Who sees what"
           leading={<IconTile icon={ShieldCheck} />}
-          onPress={() => router.push('/who-sees-what')}
+          onPress={() => router.navigate('/who-sees-what')}
         />
       </RowGroup>
     </>

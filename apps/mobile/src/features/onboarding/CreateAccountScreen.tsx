@@ -52,7 +52,7 @@ function CreateAccountForm({ invite }: { invite: RedeemedInvite }): ReactNode {
               title="Who sees what"
               subtitle="Your video never leaves this phone"
               leading={<IconTile icon={ShieldCheck} />}
-              onPress={() => router.push('/who-sees-what')}
+              onPress={() => router.navigate('/who-sees-what')}
             />
           </RowGroup>
         )}

@@ -11,7 +11,7 @@ export function ForgotPasswordButton(): ReactNode {
     <Button
       label="Forgot your password?"
       variant="text"
-      onPress={() => router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } })}
+      onPress={() => router.navigate({ pathname: '/forgot-password', params: { email: form.getValues('email') } })}
       style={styles.button}
     />
   );

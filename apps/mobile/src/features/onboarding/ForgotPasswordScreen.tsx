@@ -19,7 +19,7 @@ export function ForgotPasswordScreen(): ReactNode {
     sendRequest: async ({ email }) => {
       const { kind } = await account.requestPasswordReset(email);
       if (kind !== 'requested') return kind;
-      router.push({ pathname: '/reset-password', params: { email } });
+      router.navigate({ pathname: '/reset-password', params: { email } });
       return null;
     },
   });

@@ -17,7 +17,7 @@ const CODE_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'asc
 
 function SignInLink(): ReactNode {
   return (
-    <Pressable role="link" onPress={() => router.push('/sign-in')} style={styles.signInLink}>
+    <Pressable role="link" onPress={() => router.navigate('/sign-in')} style={styles.signInLink}>
       <Text color="textSecondary" align="center">
         Have an account? <Text variant="bodyStrong">Sign in</Text>
       </Text>

@@ -19,7 +19,7 @@ export function SignedOutScreen({ reason }: { reason: SignOutReason }): ReactNod
 
   function openSignIn(): void {
     account.clearSignOutReason();
-    router.push('/sign-in');
+    router.navigate('/sign-in');
   }
 
   return (

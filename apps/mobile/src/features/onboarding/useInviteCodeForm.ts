@@ -53,7 +53,7 @@ export function useInviteCodeForm(initialCode: string): InviteCodeForm {
     setIsSubmitting(false);
     if (result.kind === 'redeemed') {
       setInvite({ code, departmentName: result.departmentName });
-      router.push('/create-account');
+      router.navigate('/create-account');
     } else {
       haptics.playEffect('warning');
       setFailure(result.kind === 'offline' ? 'offlineRedemption' : result.kind);

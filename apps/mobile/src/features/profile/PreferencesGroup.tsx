@@ -58,13 +58,13 @@ export function PreferencesGroup(): ReactNode {
           icon={CalendarDays}
           title="Shift schedule"
           value={getScheduleName(shiftSchedule)}
-          onPress={() => router.push('/shift-schedule')}
+          onPress={() => router.navigate('/shift-schedule')}
         />
         <Row
           icon={Bell}
           title="Reminders"
           value={areRemindersEnabled ? 'On' : 'Off'}
-          onPress={() => router.push('/reminders')}
+          onPress={() => router.navigate('/reminders')}
         />
         <AppearanceRow />
       </RowGroup>

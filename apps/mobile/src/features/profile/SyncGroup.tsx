@@ -47,9 +47,9 @@ export function SyncGroup(): ReactNode {
         icon={RotateCcwClock}
         title="Sync log"
         trailing={problemLabel !== null && <Chip label={problemLabel} tone="warning" />}
-        onPress={() => router.push('/sync-log')}
+        onPress={() => router.navigate('/sync-log')}
       />
-      <Row icon={ShieldCheck} title="Who sees what" onPress={() => router.push('/who-sees-what')} />
+      <Row icon={ShieldCheck} title="Who sees what" onPress={() => router.navigate('/who-sees-what')} />
     </RowGroup>
   );
 }

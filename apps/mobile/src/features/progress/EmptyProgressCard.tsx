@@ -41,7 +41,7 @@ export function EmptyProgressCard({ isRoutineOpen }: { isRoutineOpen: boolean })
       description="Your weekly adherence and rep quality will build up here."
       action={
         isRoutineOpen && (
-          <Button label="Start today’s routine" icon={Play} isIconFilled onPress={() => router.push('/session')} />
+          <Button label="Start today’s routine" icon={Play} isIconFilled onPress={() => router.navigate('/session')} />
         )
       }
     />

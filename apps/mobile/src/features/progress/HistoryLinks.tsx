@@ -19,7 +19,7 @@ export function HistoryLinks({
           leading={<IconTile icon={ListChecks} />}
           title="Session history"
           subtitle={`Last session · ${formatHistoryDate(lastSessionDate, today)}`}
-          onPress={() => router.push('/session-history')}
+          onPress={() => router.navigate('/session-history')}
         />
       )}
       {lastAssessment && (

@@ -84,7 +84,7 @@ export function RemindersScreen(): ReactNode {
             icon={CalendarDays}
             title="Set your shift schedule"
             subtitle="For a separate time on shift days"
-            onPress={() => router.push('/shift-schedule')}
+            onPress={() => router.navigate('/shift-schedule')}
           />
         )}
       </RowGroup>

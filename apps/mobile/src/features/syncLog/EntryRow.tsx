@@ -49,7 +49,7 @@ export function EntryRow({ entry }: { entry: DisplayedEntry }): ReactNode {
           label="Redo this re-check"
           variant="secondary"
           isCompact
-          onPress={() => router.push(`/assessment-run/${entry.redoTaskId}`)}
+          onPress={() => router.navigate(`/assessment-run/${entry.redoTaskId}`)}
           style={styles.redoButton}
         />
       )}
