@@ -2,6 +2,8 @@ import { DatabaseError } from 'pg';
 import { withMaintenanceClient } from './maintenanceClient';
 
 const SET_URL_ADVICE = 'Or set DATABASE_URL, such as postgresql://user:password@localhost:5432/firefighter_fitness.';
+const MISSING_PRIVILEGE_MESSAGE =
+  'Your PostgreSQL role cannot create databases. Allow it: sudo -u postgres psql -c "alter role $USER createdb"';
 
 function describeServer(): string {
   return process.env.DATABASE_URL ? 'PostgreSQL at DATABASE_URL' : 'PostgreSQL on this computer';
@@ -21,11 +23,14 @@ function describeConnectionError(error: unknown): string[] {
   ];
 }
 
-/** Returns what to start or set, or null when PostgreSQL accepts a connection. */
-export async function findConnectionProblem(): Promise<string | null> {
+/** Returns what to start or set, or null when PostgreSQL is ready. */
+async function findConnectionProblem(): Promise<string | null> {
   try {
-    await withMaintenanceClient((client) => client.query('select 1'));
-    return null;
+    const { rowCount } = await withMaintenanceClient((client) =>
+      client.query('select from pg_roles where rolname = current_user and (rolcreatedb or rolsuper)'),
+    );
+    // DATABASE_URL can name a database that already exists.
+    return rowCount === 1 || process.env.DATABASE_URL ? null : MISSING_PRIVILEGE_MESSAGE;
   } catch (error) {
     return [...describeConnectionError(error), SET_URL_ADVICE].join('\n');
   }
