@@ -1,25 +1,18 @@
 import type { IsoDate } from '../calendar';
-import type { Program, ShiftSchedule, TrainingHistory } from '../model';
+import type { Program, ScheduleActivation, ShiftSchedule, TrainingHistory } from '../model';
+import { getHighestVersion } from './highestVersion';
 
-function findActivationOn<Activation extends { effectiveDate: IsoDate }>(
-  activations: readonly Activation[],
-  date: IsoDate,
-): Activation | undefined {
-  let latest: Activation | undefined;
-  for (const activation of activations) {
-    if (activation.effectiveDate > date) continue;
-    if (!latest || activation.effectiveDate >= latest.effectiveDate) latest = activation;
-  }
-  return latest;
-}
-
-/** Returns the program version that the phone had on `date`. */
+/**
+ * Returns the program version that the phone had on `date`: the highest one in effect. A higher version can have the
+ * earlier `effectiveDate`, as after a flight west.
+ */
 export function getProgramOn(
   history: Pick<TrainingHistory, 'programs' | 'programActivations'>,
   date: IsoDate,
 ): Program | null {
-  const activation = findActivationOn(history.programActivations, date);
-  return history.programs.find((program) => program.version === activation?.version) ?? null;
+  const activations = history.programActivations.filter(({ effectiveDate }) => effectiveDate <= date);
+  const version = getHighestVersion(activations);
+  return history.programs.find((program) => program.version === version) ?? null;
 }
 
 /** Returns the shift schedule that the phone had on `date`. */
@@ -27,5 +20,10 @@ export function getScheduleOn(
   history: Pick<TrainingHistory, 'scheduleActivations'>,
   date: IsoDate,
 ): ShiftSchedule | null {
-  return findActivationOn(history.scheduleActivations, date)?.schedule ?? null;
+  let latest: ScheduleActivation | undefined;
+  for (const activation of history.scheduleActivations) {
+    if (activation.effectiveDate > date) continue;
+    if (!latest || activation.effectiveDate >= latest.effectiveDate) latest = activation;
+  }
+  return latest?.schedule ?? null;
 }

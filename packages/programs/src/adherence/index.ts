@@ -1,5 +1,6 @@
 export * from './activations';
 export * from './dueEntries';
+export * from './highestVersion';
 export * from './memberDate';
 export * from './nextDueDay';
 export * from './painAdvice';

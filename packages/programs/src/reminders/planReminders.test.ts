@@ -45,3 +45,16 @@ it('plans none for 7 days after an unreviewed pain report', () => {
     '2027-01-21T09:30',
   );
 });
+
+it('begins on the activeFrom of a first program that is not yet activated', () => {
+  const programs = [createTestProgram({ activeFrom: '2027-01-18' })];
+
+  expect(listReminderTimes({ programs, programActivations: [] })[0]).toBe('2027-01-18T09:30');
+});
+
+it('skips the rest days of a version that starts tomorrow', () => {
+  const items = [createTestItem({ daysOfWeek: [1] })];
+  const programs = [createTestProgram(), createTestProgram({ version: 2, activeFrom: '2027-01-15', items })];
+
+  expect(listReminderTimes({ programs }).slice(0, 2)).toEqual(['2027-01-14T09:30', '2027-01-18T09:30']);
+});

@@ -1,4 +1,4 @@
-import { getMemberDate, getScheduleOn, listProgramDays } from '../adherence';
+import { assumePendingActivations, getMemberDate, getScheduleOn, listProgramDays } from '../adherence';
 import { addDays, getEpochMsInProgramDay, type IsoDate, type TimeOfDay } from '../calendar';
 import type { TrainingHistory } from '../model';
 
@@ -24,7 +24,8 @@ export function planReminders(
   timeZone: string,
 ): Reminder[] {
   const today = getMemberDate(history, nowEpochMs, timeZone);
-  const days = listProgramDays(history, { startDate: today, endDate: addDays(today, PLANNED_DAY_COUNT - 1) }, today);
+  const range = { startDate: today, endDate: addDays(today, PLANNED_DAY_COUNT - 1) };
+  const days = listProgramDays(assumePendingActivations(history, addDays(today, 1)), range, today);
 
   return days.flatMap(({ date, status, isOnShift }) => {
     const time = isOnShift ? times.onShift : times.offShift;
