@@ -1,11 +1,12 @@
 import { addDays, listDates } from '@fitness/programs';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createTestAssessmentTask, createTestInvite } from '../support/factories';
+import { createTestAccount, createTestAssessmentTask, createTestInvite, createTestProgram } from '../support/factories';
 import {
   createSampleAssessment,
   createSamplePainReport,
   createSampleResult,
   createSampleSession,
+  SAMPLE_SCHEDULE,
 } from '../support/sampleRecords';
 import { useTestServer } from '../support/useTestServer';
 import { createStaffClient, type StaffClient } from './support/staffClient';
@@ -114,6 +115,34 @@ describe('the queue', () => {
       items: [{ kind: 'inactive' }],
       totalCount: 2,
     });
+  });
+
+  it.each([null, 'onShift'] as const)(
+    'lists a member whose phone never activated a program with the shift filter %s',
+    async (shiftFilter) => {
+      const member = await clinician.createMember({ shiftSchedule: SAMPLE_SCHEDULE });
+      await createTestAccount(context, member, { signUpDate: '2026-12-01' });
+      await createTestProgram(context, member, { activeFrom: '2026-12-10', items: [{ shiftFilter }] });
+
+      expect(await listItems()).toMatchObject([{ kind: 'inactive', sinceDate: '2026-12-01' }]);
+    },
+  );
+
+  it('does not count the days before a first program as inactivity', async () => {
+    const member = await clinician.createMember();
+    await createTestAccount(context, member, { signUpDate: '2026-12-01' });
+    await createTestProgram(context, member, { activeFrom: '2027-01-10' });
+
+    expect(await listItems()).toEqual([]);
+  });
+
+  it('leaves a reviewed member inactive on the roster', async () => {
+    const { url } = await createIdleMember(5);
+    const [item] = await listItems();
+
+    await markReviewed(item);
+
+    expect((await clinician.getJson(url)).status).toBe('inactive');
   });
 
   it('drops an inactive member who trains again', async () => {

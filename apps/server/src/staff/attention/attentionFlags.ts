@@ -6,6 +6,7 @@ const INVITE_EXPIRY_NOTICE_DAYS = 5;
 
 /**
  * Selects one row (member_id, kind, subject_id, since) per unreviewed matter of the department's active members.
+ * A reviewed inactivity stays hidden until the member has trained again.
  * It reads `activity_summaries`, so the caller refreshes those first.
  */
 export function selectAttentionFlags({ departmentId, now, today }: StaffContext): SQL {
@@ -15,7 +16,9 @@ export function selectAttentionFlags({ departmentId, now, today }: StaffContext)
         from pain_reports where reviewed_date is null
       union all
       select member_id, 'inactive', member_id::text, inactive_since_date::timestamptz
-        from activity_summaries where inactive_since_date is not null
+        from activity_summaries left join activity_reviews using (member_id)
+        where inactive_since_date is not null
+          and (inactivity_review_date is null or inactivity_review_date <= inactive_since_date)
       union all
       select member_id, 'rejectedReps', member_id::text, (rejected_reps ->> 'sinceDate')::timestamptz
         from activity_summaries where rejected_reps is not null

@@ -1,5 +1,5 @@
 import { ATTENTION_KINDS, type AttentionKind, type MemberStatus, type RosterRow } from '@fitness/api-contract/staff';
-import { addDays, DAYS_PER_WEEK } from '@fitness/programs';
+import { addDays, DAYS_PER_WEEK, type IsoDate } from '@fitness/programs';
 import { desc, eq, inArray, sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import { activitySummaries, members, programs } from '../../database/schema';
@@ -14,7 +14,7 @@ interface StatusFacts {
   hasOpenInvite: boolean;
   program: object | null;
   /** Null without an account. */
-  summary: { hasAccess: boolean } | null;
+  summary: { hasAccess: boolean; inactiveSinceDate: IsoDate | null } | null;
 }
 
 function getMemberStatus(facts: StatusFacts, flaggedKinds: AttentionKind[]): MemberStatus {
@@ -23,6 +23,8 @@ function getMemberStatus(facts: StatusFacts, flaggedKinds: AttentionKind[]): Mem
   if (attentionKind) return attentionKind;
   if (facts.summary?.hasAccess === false && !facts.hasOpenInvite) return 'revoked';
   if (!facts.program) return 'noProgram';
+  // A review clears the queue's item, but the member is still not training.
+  if (facts.summary?.inactiveSinceDate) return 'inactive';
   if (facts.summary?.hasAccess) return 'onTrack';
   return facts.hasOpenInvite ? 'invited' : 'notInvited';
 }

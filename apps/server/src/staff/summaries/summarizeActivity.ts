@@ -59,9 +59,7 @@ export function summarizeActivity(
       (weekDays) => calculateMeanQuality(listResults(weekDays)) ?? [],
     ),
     recentDays: days.slice(-DAYS_PER_WEEK).map((day) => createDayMark(day, history)),
-    inactiveSinceDate: hasAccess
-      ? findInactiveSinceDate(history, { today, lastSessionDate, reviewDate: member.inactivityReviewDate })
-      : null,
+    inactiveSinceDate: hasAccess ? findInactiveSinceDate(history, member, today) : null,
     rejectedReps: findRejectedReps(history, { today, reviewDate: member.rejectedRepsReviewDate }),
   };
   const weeks = chunk(days, DAYS_PER_WEEK).map((weekDays, weekIndex) => ({

@@ -1,4 +1,4 @@
-import type { IsoDate } from '@fitness/programs';
+import type { IsoDate, ShiftSchedule } from '@fitness/programs';
 import { and, eq, getTableColumns, inArray, isNull, lte, max, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import {
@@ -19,7 +19,7 @@ export interface StaleMember {
   signUpDate: IsoDate;
   hasAccess: boolean;
   lastSessionDate: IsoDate | null;
-  inactivityReviewDate: IsoDate | null;
+  shiftSchedule: ShiftSchedule | null;
   rejectedRepsReviewDate: IsoDate | null;
   previousSummary: { revision: number; date: IsoDate } | null;
 }
@@ -63,7 +63,7 @@ export function lockStaleMembers(
       signUpDate: accounts.signUpDate,
       hasAccess: sql<boolean>`${members.isActive} and ${ne(invites.status, 'revoked')}`,
       lastSessionDate: sql<IsoDate | null>`${lastSessionDate}`,
-      inactivityReviewDate: activityReviews.inactivityReviewDate,
+      shiftSchedule: members.shiftSchedule,
       rejectedRepsReviewDate: activityReviews.rejectedRepsReviewDate,
       previousSummary: { revision: activitySummaries.revision, date: activitySummaries.date },
     })
