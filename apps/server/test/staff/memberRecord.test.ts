@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { eq } from 'drizzle-orm';
 import { activityReviews, activitySummaries, weeklyActivity } from '../../src/database/schema';
-import { createTestProgram } from '../support/factories';
+import { createTestAssessmentTask, createTestProgram } from '../support/factories';
 import {
   createSampleAssessment,
   createSamplePainReport,
@@ -194,6 +194,27 @@ describe('CSV export', () => {
 });
 
 describe('audit log', () => {
+  it.each(['/staff/members', '/staff/attention-items', '/staff/assessment-requests'])(
+    'records that %s listed the member',
+    async (listUrl) => {
+      const { url, member } = await clinician.createTrainingMember();
+      await createTestAssessmentTask(context, member, { dueDate: '2027-01-13' });
+
+      await clinician.get(listUrl);
+
+      const { items } = await clinician.getJson(`${url}/audit-log`);
+      expect(items).toMatchObject([{ action: 'view' }, { action: 'list', requestCount: 1 }]);
+    },
+  );
+
+  it('records nothing for a member whom a list left out', async () => {
+    const { url } = await clinician.createTrainingMember();
+
+    await clinician.get('/staff/members?search=Riley');
+
+    expect((await clinician.getJson(`${url}/audit-log`)).items).toMatchObject([{ action: 'view' }]);
+  });
+
   it('still shows the views and exports of a removed clinician', async () => {
     const { url } = await clinician.createTrainingMember();
     const colleague = await createStaffClient(context, { departmentId: clinician.departmentId, name: 'Sam Sample' });

@@ -7,7 +7,8 @@ import { totalCountSchema } from './paging';
 const auditEntrySchema = type({
   staffName: 'string',
   staffEmail: 'string',
-  action: "'view' | 'export'",
+  /** `list` is a page of the roster, the queue or the assessment requests that included the member. */
+  action: "'view' | 'list' | 'export'",
   /** The time of the last of those requests. */
   occurredAt: isoDateTimeSchema,
   requestCount: countSchema,

@@ -1,4 +1,4 @@
-import type { StaffRole } from '@fitness/api-contract/staff';
+import type { AuditEntry, StaffRole } from '@fitness/api-contract/staff';
 import { bigint, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { departments, members } from './members';
@@ -45,7 +45,7 @@ export const auditEntries = pgTable(
       .references(() => members.id),
     staffName: text().notNull(),
     staffEmail: text().notNull(),
-    action: text({ enum: ['view', 'export'] }).notNull(),
+    action: text().$type<AuditEntry['action']>().notNull(),
     route: text().notNull(),
     occurredAt: instant().notNull(),
   },

@@ -9,6 +9,7 @@ import {
 } from '@fitness/api-contract/staff';
 import { type } from 'arktype';
 import type { Server } from '../../http/server';
+import { auditRead } from '../auditLog/auditRead';
 import { clinicianAccess, getStaffContext } from '../auth/staffAccess';
 import { getMemberAssessments, listAssessmentRequests } from './assessmentRequestQueries';
 import { cancelAssessmentRequest, requestAssessments } from './assessmentRequestService';
@@ -26,7 +27,12 @@ export function registerAssessmentRoutes(server: Server): void {
         response: { 200: assessmentRequestPageSchema },
       },
     },
-    (request) => listAssessmentRequests(getStaffContext(request), request.query),
+    async (request) => {
+      const page = await listAssessmentRequests(getStaffContext(request), request.query);
+      const members = page.items.map((item) => item.member);
+      await auditRead(request, 'list', members);
+      return page;
+    },
   );
 
   server.post(

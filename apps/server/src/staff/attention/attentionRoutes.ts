@@ -6,6 +6,7 @@ import {
 } from '@fitness/api-contract/staff';
 import { type } from 'arktype';
 import type { Server } from '../../http/server';
+import { auditRead } from '../auditLog/auditRead';
 import { clinicianAccess, getStaffContext } from '../auth/staffAccess';
 import { listAttentionItems } from './attentionQueue';
 import { markReviewed } from './reviews';
@@ -23,7 +24,12 @@ export function registerAttentionRoutes(server: Server): void {
         response: { 200: attentionPageSchema },
       },
     },
-    (request) => listAttentionItems(getStaffContext(request), request.query),
+    async (request) => {
+      const page = await listAttentionItems(getStaffContext(request), request.query);
+      const members = page.items.map((item) => item.member);
+      await auditRead(request, 'list', members);
+      return page;
+    },
   );
 
   server.post(

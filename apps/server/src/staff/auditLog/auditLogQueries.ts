@@ -4,15 +4,6 @@ import { auditEntries } from '../../database/schema';
 import { getPageBounds } from '../sqlFragments';
 import type { StaffContext } from '../StaffContext';
 
-export async function insertAuditEntry(
-  { database, staff, now }: StaffContext,
-  entry: { memberId: string; route: string; action: AuditEntry['action'] },
-): Promise<void> {
-  await database
-    .insert(auditEntries)
-    .values({ ...entry, staffName: staff.name, staffEmail: staff.email, occurredAt: now });
-}
-
 export async function listAuditEntries(
   { database }: StaffContext,
   memberId: string,

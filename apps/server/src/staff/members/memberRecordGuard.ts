@@ -1,6 +1,6 @@
 import { memberParamsSchema } from '@fitness/api-contract/staff';
 import type { FastifyRequest } from 'fastify';
-import { insertAuditEntry } from '../auditLog/auditLogQueries';
+import { auditRead } from '../auditLog/auditRead';
 import { getStaffContext } from '../auth/staffAccess';
 import { EXPORT_ROUTE } from '../export/exportRoutes';
 import { requireMember } from './memberQueries';
@@ -10,10 +10,9 @@ export async function guardMemberRecord(request: FastifyRequest): Promise<void> 
   const route = request.routeOptions.url;
   if (!route?.includes(':memberId')) return;
 
-  const context = getStaffContext(request);
   const { memberId } = memberParamsSchema.assert(request.params);
-  await requireMember(context, memberId);
+  const member = await requireMember(getStaffContext(request), memberId);
   if (request.method === 'GET' || request.method === 'HEAD') {
-    await insertAuditEntry(context, { memberId, route, action: route === EXPORT_ROUTE ? 'export' : 'view' });
+    await auditRead(request, route === EXPORT_ROUTE ? 'export' : 'view', [member]);
   }
 }

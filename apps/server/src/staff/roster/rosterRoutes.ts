@@ -6,6 +6,7 @@ import {
   rosterQuerySchema,
 } from '@fitness/api-contract/staff';
 import type { Server } from '../../http/server';
+import { auditRead } from '../auditLog/auditRead';
 import { clinicianAccess, getStaffContext } from '../auth/staffAccess';
 import { listMemberFilters, listMemberOptions, listRoster } from './rosterQueries';
 
@@ -22,7 +23,11 @@ export function registerRosterRoutes(server: Server): void {
         response: { 200: rosterPageSchema },
       },
     },
-    (request) => listRoster(getStaffContext(request), request.query),
+    async (request) => {
+      const page = await listRoster(getStaffContext(request), request.query);
+      await auditRead(request, 'list', page.items);
+      return page;
+    },
   );
 
   server.get(
