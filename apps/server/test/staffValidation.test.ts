@@ -44,7 +44,7 @@ const VALID_BODIES_BY_ROUTE = {
   'POST /staff/templates': TEMPLATE,
   'POST /staff/users': { name: 'Sam Sample', email: EMAIL, role: 'chief' },
   'PUT /staff/members/:memberId/program/draft': PROGRAM,
-  'PUT /staff/members/:memberId/screenings/:screeningId': SCREENING,
+  'PUT /staff/members/:memberId/screenings/:screeningId': { ...SCREENING, baseVersion: 1 },
   'PUT /staff/templates/:templateId': { ...TEMPLATE, baseVersion: 1 },
 };
 

@@ -55,7 +55,7 @@ beforeAll(async () => {
     'PATCH /staff/members/:memberId': { shift: 'C' },
     'POST /staff/members/:memberId/reviews': { kind: 'painStop', subjectId: 'pain1' },
     'POST /staff/members/:memberId/screenings': SCREENING,
-    'PUT /staff/members/:memberId/screenings/:screeningId': SCREENING,
+    'PUT /staff/members/:memberId/screenings/:screeningId': { ...SCREENING, baseVersion: 1 },
     'POST /staff/members/:memberId/excused-ranges': EXCUSED_RANGE,
     'PUT /staff/members/:memberId/program/draft': program,
     'POST /staff/members/:memberId/program/versions': program,

@@ -30,9 +30,20 @@ describe('screenings', () => {
     const url = await createMemberUrl();
     const { id } = (await clinician.post(`${url}/screenings`, screening)).json();
 
-    await clinician.put(`${url}/screenings/${id}`, { ...screening, notes: 'Corrected' });
+    await clinician.put(`${url}/screenings/${id}`, { ...screening, notes: 'Corrected', baseVersion: 1 });
 
     expect(await clinician.getJson(`${url}/screenings`)).toMatchObject([{ notes: 'Corrected' }]);
+  });
+
+  it('refuses a correction of a screening that was saved since it was read', async () => {
+    const url = await createMemberUrl();
+    const { id, version: baseVersion } = (await clinician.post(`${url}/screenings`, screening)).json();
+    await clinician.put(`${url}/screenings/${id}`, { ...screening, notes: 'First', baseVersion });
+
+    const response = await clinician.put(`${url}/screenings/${id}`, { ...screening, notes: 'Second', baseVersion });
+
+    expect(response.json().code).toBe('versionConflict');
+    expect(await clinician.getJson(`${url}/screenings`)).toMatchObject([{ notes: 'First' }]);
   });
 });
 

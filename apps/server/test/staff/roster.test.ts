@@ -187,6 +187,16 @@ describe('invite codes', () => {
     expect((await redeemCode(invites[0].code)).json().code).toBe('inviteRevoked');
   });
 
+  it('keeps a newer code when a replaced one is reissued again', async () => {
+    const { invites } = await issueInvites(await clinician.createMember());
+    const { code } = (await clinician.post(`/staff/invites/${invites[0].id}/reissue`)).json();
+
+    const response = await clinician.post(`/staff/invites/${invites[0].id}/reissue`);
+
+    expect(response.json().code).toBe('inviteReplaced');
+    expect((await redeemCode(code)).statusCode).toBe(200);
+  });
+
   it('restores access and history with a reissued code', async () => {
     const { invite, email, password, url } = await clinician.createTrainingMember({ dayCount: 2 });
     const { code } = (await clinician.post(`/staff/invites/${invite.id}/reissue`)).json();

@@ -1,6 +1,6 @@
 import { FOCUS_AREAS } from '@fitness/exercises';
 import { type } from 'arktype';
-import { createTextSchema, isoDateSchema } from '../primitives';
+import { createTextSchema, isoDateSchema, versionSchema } from '../primitives';
 import { focusAreaSchema } from './fields';
 
 export const MAX_SCREENING_NOTES_LENGTH = 5000;
@@ -14,5 +14,13 @@ export const screeningInputSchema = type({
 });
 export type ScreeningInput = typeof screeningInputSchema.infer;
 
-export const screeningSchema = screeningInputSchema.merge({ id: 'string', recordedByName: 'string' });
+/** `baseVersion` is the screening's `version` when editing began. */
+export const screeningUpdateSchema = screeningInputSchema.merge({ baseVersion: versionSchema });
+export type ScreeningUpdate = typeof screeningUpdateSchema.infer;
+
+export const screeningSchema = screeningInputSchema.merge({
+  id: 'string',
+  version: versionSchema,
+  recordedByName: 'string',
+});
 export type Screening = typeof screeningSchema.infer;

@@ -80,6 +80,7 @@ CREATE TABLE "screenings" (
 	"findings" jsonb NOT NULL,
 	"notes" text NOT NULL,
 	"recorded_by_name" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint

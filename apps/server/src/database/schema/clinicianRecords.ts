@@ -17,6 +17,7 @@ export const screenings = pgTable(
     findings: jsonb().$type<Screening['findings']>().notNull(),
     notes: text().notNull(),
     recordedByName: text().notNull(),
+    version: integer().notNull().default(1),
     createdAt: instant().notNull(),
   },
   (table) => [index('screenings_member_index').on(table.memberId)],

@@ -1,6 +1,6 @@
 import { INVITE_LIFETIME_DAYS } from '@fitness/api-contract';
 import type { Invite, IssuedInvites } from '@fitness/api-contract/staff';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, type SQL } from 'drizzle-orm';
 import { chunk, difference } from 'es-toolkit';
 import { addMilliseconds, MS_PER_DAY } from '../../clock';
 import type { Queryable } from '../../database/database';
@@ -79,6 +79,17 @@ export async function revokeInvite(context: StaffContext, inviteId: string): Pro
   });
 }
 
+/** Reissuing from an outdated page would revoke a newer code, and sign out the member who has redeemed it. */
+async function assertNotReplaced(transaction: Queryable, { id, member }: Invite): Promise<void> {
+  const invitesInForce = await transaction
+    .select({ id: invites.id })
+    .from(invites)
+    .where(and(eq(invites.memberId, member.id), ne(invites.status, 'revoked')));
+  if (invitesInForce.length > 0 && !invitesInForce.some((invite) => invite.id === id)) {
+    throw new ApiError(409, 'inviteReplaced', `${member.name} already has a newer code. Print or reissue that one.`);
+  }
+}
+
 export async function reissueInvite(context: StaffContext, inviteId: string): Promise<Invite> {
   const invite = await requireInvite(context, inviteId);
   const member = await requireMember(context, invite.member.id);
@@ -86,6 +97,7 @@ export async function reissueInvite(context: StaffContext, inviteId: string): Pr
 
   await runWithDepartmentLock(context, 'invites', async (transaction) => {
     await incrementRevision(transaction, member.id);
+    await assertNotReplaced(transaction, invite);
     await replaceInvites(transaction, context, [member.id]);
   });
   return requireRow(await selectInvites(context, isUnredeemedInviteOf([member.id])));

@@ -1,12 +1,14 @@
-import type { Screening, ScreeningInput } from '@fitness/api-contract/staff';
-import { and, desc, eq } from 'drizzle-orm';
+import type { Screening, ScreeningInput, ScreeningUpdate } from '@fitness/api-contract/staff';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { getOnlyRow } from '../../database/rows';
 import { screenings } from '../../database/schema';
+import { ApiError } from '../../http/ApiError';
 import { requireRow } from '../requireRow';
 import type { StaffContext } from '../StaffContext';
 
 const screeningColumns = {
   id: screenings.id,
+  version: screenings.version,
   date: screenings.date,
   findings: screenings.findings,
   notes: screenings.notes,
@@ -33,12 +35,20 @@ export async function insertScreening(
 export async function updateScreening(
   { database, staff }: StaffContext,
   { memberId, screeningId }: { memberId: string; screeningId: string },
-  input: ScreeningInput,
+  { baseVersion, ...input }: ScreeningUpdate,
 ): Promise<Screening> {
-  const rows = await database
+  const condition = and(eq(screenings.memberId, memberId), eq(screenings.id, screeningId));
+  const [screening] = await database
     .update(screenings)
-    .set({ ...input, recordedByName: staff.name })
-    .where(and(eq(screenings.memberId, memberId), eq(screenings.id, screeningId)))
+    .set({ ...input, recordedByName: staff.name, version: sql`${screenings.version} + 1` })
+    .where(and(condition, eq(screenings.version, baseVersion)))
     .returning(screeningColumns);
-  return requireRow(rows);
+  if (screening) return screening;
+
+  const { recordedByName } = requireRow(await database.select().from(screenings).where(condition));
+  throw new ApiError(
+    409,
+    'versionConflict',
+    `${recordedByName} saved this screening while you were editing. Copy your notes, then open it again.`,
+  );
 }

@@ -1,5 +1,10 @@
 import { uuidSchema } from '@fitness/api-contract';
-import { memberParamsSchema, screeningInputSchema, screeningSchema } from '@fitness/api-contract/staff';
+import {
+  memberParamsSchema,
+  screeningInputSchema,
+  screeningSchema,
+  screeningUpdateSchema,
+} from '@fitness/api-contract/staff';
 import type { Server } from '../../http/server';
 import { clinicianAccess, getStaffContext } from '../auth/staffAccess';
 import { insertScreening, listScreenings, updateScreening } from './screeningQueries';
@@ -42,7 +47,7 @@ export function registerScreeningRoutes(server: Server): void {
       schema: {
         summary: 'Correct a screening',
         params: memberParamsSchema.merge({ screeningId: uuidSchema }),
-        body: screeningInputSchema,
+        body: screeningUpdateSchema,
         response: { 200: screeningSchema },
       },
     },
