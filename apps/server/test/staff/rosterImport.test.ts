@@ -63,13 +63,18 @@ describe('roster import', () => {
     expect(await listMembers()).toMatchObject([{ id, name: 'Alex Example', station: '7', shift: 'B' }]);
   });
 
-  it("refuses to put another person's name on an employee id", async () => {
-    await clinician.createMember({ employeeId: '001' });
+  it.each([
+    ['an unrelated name', 'Riley Demo'],
+    ['a name with only the same initial and suffix', 'Riley J. Demo Jr.'],
+    ['the similar name of another member', 'Alex Example'],
+  ])('refuses to put %s on an employee id', async (_, name) => {
+    await clinician.createMember({ name: 'Alex J. Sample Jr.', employeeId: '001' });
+    await clinician.createMember({ name: 'Alex Example', employeeId: '002' });
 
-    const { errors } = await previewImport('Name,ID\nRiley Demo,001');
+    const { errors } = await previewImport(`Name,ID\n${name},001`);
 
     expect(errors).toEqual([
-      { rowNumber: 2, message: expect.stringContaining('Employee ID 001 belongs to Alex Sample') },
+      { rowNumber: 2, message: expect.stringContaining('Employee ID 001 belongs to Alex J. Sample Jr.') },
     ]);
   });
 

@@ -1,38 +1,5 @@
-/** Accepted headings per field, in the form that `normalizeHeading` returns. Earlier entries take precedence. */
-const HEADINGS = {
-  name: [
-    'fullname',
-    'membername',
-    'employeename',
-    'firefightername',
-    'personnelname',
-    'staffname',
-    'displayname',
-    'name',
-    'member',
-    'employee',
-    'firefighter',
-  ],
-  firstName: ['firstname', 'givenname', 'forename', 'first', 'fname'],
-  lastName: ['lastname', 'surname', 'familyname', 'last', 'lname'],
-  employeeId: [
-    'employeeid',
-    'empid',
-    'emplid',
-    'personnelid',
-    'staffid',
-    'memberid',
-    'payrollid',
-    'badgeid',
-    'badge',
-    'id',
-  ],
-  station: ['station', 'stationname', 'stationid', 'firestation', 'homestation', 'assignedstation', 'firehouse', 'stn'],
-  shift: ['shift', 'shiftname', 'shiftid', 'assignedshift', 'platoon', 'watch', 'crew'],
-  email: ['email', 'emailaddress', 'workemail', 'mail'],
-};
-
-export type RosterField = keyof typeof HEADINGS;
+import { orderBy } from 'es-toolkit';
+import { AMBIGUOUS_NAME_HEADINGS, HEADINGS, normalizeHeading, type RosterField } from './headings';
 
 export const HEADER_SEARCH_ROW_COUNT = 50;
 
@@ -40,15 +7,6 @@ export interface Header {
   rowIndex: number;
   headings: string[];
   columnIndexes: Map<RosterField, number>;
-}
-
-/** "Employee No.", "EMPLOYEE #" and "Employee ID number (optional)" all become "employeeid". */
-function normalizeHeading(heading: string): string {
-  return heading
-    .toLowerCase()
-    .replace(/\([^()]*\)/g, '')
-    .replace(/[^a-z0-9#]/g, '')
-    .replace(/^(.+?)(?:number|num|no|nr|#)$/, (_, prefix: string) => (prefix.endsWith('id') ? prefix : `${prefix}id`));
 }
 
 function mapColumns(headings: string[]): Header['columnIndexes'] {
@@ -65,13 +23,32 @@ export function hasSplitName({ columnIndexes }: Header): boolean {
   return columnIndexes.has('firstName') && columnIndexes.has('lastName');
 }
 
+function hasAmbiguousName(header: Header): boolean {
+  const nameHeading = header.headings[header.columnIndexes.get('name') ?? -1] ?? '';
+  return !hasSplitName(header) && AMBIGUOUS_NAME_HEADINGS.includes(normalizeHeading(nameHeading));
+}
+
+/** Whether the only known heading is more likely a rank, as in "Alex Sample, Firefighter, 4". */
+function isMemberRow(header: Header): boolean {
+  const hasUnknownText = listIgnoredHeadings(header).some((heading) => normalizeHeading(heading) !== 'rank');
+  return hasAmbiguousName(header) && header.columnIndexes.size === 1 && hasUnknownText;
+}
+
+/** Whether the row holds an export's details as labels with values, as in "Name:, Roster, Station:, All". */
+function isLabelRow({ headings, columnIndexes }: Header): boolean {
+  return [...columnIndexes.values()].every(
+    (index) => headings[index]?.endsWith(':') && /[^:]$/.test(headings[index + 1] ?? ''),
+  );
+}
+
 /** Returns the row that has a name column and the most known headings, so that titles above it are skipped. */
 export function findHeader(rows: string[][]): Header | undefined {
-  return rows
+  const candidates = rows
     .slice(0, HEADER_SEARCH_ROW_COUNT)
     .map((headings, rowIndex) => ({ rowIndex, headings, columnIndexes: mapColumns(headings) }))
     .filter((header) => header.columnIndexes.has('name') || hasSplitName(header))
-    .sort((first, second) => second.columnIndexes.size - first.columnIndexes.size)[0];
+    .filter((header) => !isMemberRow(header) && !isLabelRow(header));
+  return orderBy(candidates, [(header) => header.columnIndexes.size, hasAmbiguousName], ['desc', 'asc'])[0];
 }
 
 /** Returns a heading that is imported and appears twice, which makes the source column ambiguous. */

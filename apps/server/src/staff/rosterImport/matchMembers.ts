@@ -1,6 +1,8 @@
 import type { MemberInput, MemberSummary, RosterImportPreview, RosterImportRow } from '@fitness/api-contract/staff';
-import { isEqual, sortBy } from 'es-toolkit';
+import { intersection, isEqual, sortBy } from 'es-toolkit';
 import type { ParsedRoster } from './parseRoster';
+
+const INITIAL_OR_SUFFIX = /^(?:[a-z]|jr|sr|ii|iii|iv)$/;
 
 type Match = Pick<RosterImportRow, 'action' | 'candidates'>;
 
@@ -19,7 +21,15 @@ function getNameKey({ name }: MemberInput): string {
 }
 
 function hasCommonNameWord(first: MemberInput, second: MemberInput): boolean {
-  return listNameWords(first.name).some((word) => listNameWords(second.name).includes(word));
+  return intersection(listNameWords(first.name), listNameWords(second.name)).some(
+    (word) => !INITIAL_OR_SUFFIX.test(word),
+  );
+}
+
+/** A changed name must keep a word of the old one, and must not be another member's. */
+function isSamePerson(existing: MemberSummary, imported: MemberInput, existingNameKeys: Set<string>): boolean {
+  if (getNameKey(imported) === getNameKey(existing)) return true;
+  return hasCommonNameWord(existing, imported) && !existingNameKeys.has(getNameKey(imported));
 }
 
 /** An empty cell keeps the existing value. */
@@ -59,6 +69,7 @@ export function matchMembers(roster: ParsedRoster, existingMembers: MemberSummar
   const memberByIdKey = new Map(existingMembers.filter(getIdKey).map((member) => [getIdKey(member), member]));
   const membersMatchedById = new Set(roster.entries.map(({ member }) => memberByIdKey.get(getIdKey(member))));
   const otherMembersByName = indexByName(existingMembers.filter((member) => !membersMatchedById.has(member)));
+  const existingNameKeys = new Set(existingMembers.map(getNameKey));
 
   const rows: RosterImportRow[] = [];
   const errors = [...roster.errors];
@@ -66,7 +77,7 @@ export function matchMembers(roster: ParsedRoster, existingMembers: MemberSummar
     const existing = memberByIdKey.get(getIdKey(member));
     if (!existing) {
       rows.push({ rowNumber, member, ...matchByName(member, otherMembersByName.get(getNameKey(member)) ?? []) });
-    } else if (hasCommonNameWord(existing, member)) {
+    } else if (isSamePerson(existing, member, existingNameKeys)) {
       rows.push({
         rowNumber,
         member,

@@ -27,6 +27,19 @@ describe('CSV', () => {
     ['mixed line ends', `${HEADER}\r\n${ROW}\r`],
     ['a title with commas above semicolons', `Roster, January 8, 2027\n\n${cleanCsv.replaceAll(',', ';')}`],
     ['export details that include "Name"', `Name:,Roster export\n${cleanCsv}`],
+    [
+      'export details with as many known words as the header',
+      `Name:,All,ID:,All,Station:,4,Shift:,B,Email:,Any\n${cleanCsv}`,
+    ],
+    ['a colon after each heading', `${HEADER.replaceAll(',', ':,')}:\n${ROW}`],
+    ['headings for groups of columns', `Employee,,Station\n${cleanCsv}`],
+    ['payroll headings', `Personnel,EE ID,Station Assignment,Shift/Platoon,Employee Email\n${ROW}`],
+    ['"Firefighter" as the name heading', cleanCsv.replace('Name', 'Firefighter')],
+    [
+      'name parts in parentheses',
+      "Name (Last),Name (First),ID,Station,Shift,Email\nO'Neil,Zoë,00123,4,B,zoe@example.org",
+    ],
+    ['an id protected by an apostrophe', cleanCsv.replace('00123', "'00123")],
     ['empty rows', `${HEADER}\n\n,,,,\n  \n${ROW}\n,,,,\n`],
     ['a delimiter after each row', `${HEADER}\n${ROW},\n`],
     ['a repeated header', `${cleanCsv}${HEADER}\n`],
@@ -63,6 +76,14 @@ describe('CSV', () => {
     expect((await parseCsv('Name;\nAlex Sample;')).entries).toMatchObject([{ member: { name: 'Alex Sample' } }]);
   });
 
+  it('prefers the heading "Name" to the title "Firefighter"', async () => {
+    expect(await parseCsv('Firefighter\nName\nAlex Sample')).toMatchObject({ entries: [{ rowNumber: 3 }], errors: [] });
+  });
+
+  it('does not take the rank "Firefighter" for a header', async () => {
+    await expect(parseCsv('Alex Sample,Firefighter,4\nRiley Demo,Captain,7')).rejects.toThrow('No header row');
+  });
+
   it('reports the columns that it ignores', async () => {
     expect((await parseCsv('Rank,Name\nCaptain,Alex Sample')).ignoredColumns).toEqual(['Rank']);
   });
@@ -78,6 +99,13 @@ describe('CSV', () => {
     [`${'A'.repeat(101)},00124,4,B,`, 'The name must be at most 100 characters'],
     ['Total,1,,,', 'totals row'],
     ['Station 7,,,,', 'a heading or a footer'],
+    ['Engine #7,,,,', 'a heading or a footer'],
+    ['A-Shift,,,,', 'a heading or a footer'],
+    ['25 employees,,,,', 'a heading or a footer'],
+    ['Source: payroll,,,,', 'a heading or a footer'],
+    ['End of report,,,,', 'a heading or a footer'],
+    ['(VACANT),,4,B,', `"(VACANT)" is not a member's name`],
+    ['TBD,,4,B,', `"TBD" is not a member's name`],
   ])('reports the row %s by its number', async (row, expectedCause) => {
     const roster = await parseCsv(`${cleanCsv}\n${row}`);
 
@@ -129,6 +157,8 @@ it.each([
   ['No header row has a name column', Buffer.from(ROW)],
   ['Two columns are headed "Name"', Buffer.from('Name,Name\nAlex,Sample')],
   ['Row 2 has a misplaced quotation mark', Buffer.from('Name\n"Alex Sample\nRiley Demo')],
+  ['Row 4 starts a second table', Buffer.from('Name,Station\nAlex Sample,4\n\nName,Station,Shift\nRiley Demo,7,A')],
+  ['The header continues in row 2', Buffer.from('Name,,Station\nFirst,Last,\nAlex,Sample,4')],
   ['not UTF-8', Buffer.from('Name\nZoë Sample', 'latin1')],
   ['old .xls format', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['damaged', Buffer.from('PK\x03\x04 truncated')],

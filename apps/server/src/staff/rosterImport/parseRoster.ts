@@ -56,6 +56,21 @@ function normalizeCell(cell: string): string {
     .trim();
 }
 
+function assertSingleTable(rows: string[][], header: Header): void {
+  // The row directly above the header can hold headings for groups of columns.
+  const otherHeaderIndex = rows.findIndex(
+    (cells, rowIndex) => rowIndex !== header.rowIndex - 1 && isHeaderRow(cells) && !isRepeatedHeader(cells, header),
+  );
+  if (otherHeaderIndex === -1) return;
+
+  const rowNumber = Math.max(otherHeaderIndex, header.rowIndex) + 1;
+  throw new RosterFileError(
+    otherHeaderIndex === header.rowIndex + 1
+      ? `The header continues in row ${rowNumber}. Put all the headings in one row.`
+      : `Row ${rowNumber} starts a second table with other columns. Save each table as its own file.`,
+  );
+}
+
 function selectTable(worksheets: Worksheet[]): Worksheet & { header: Header } {
   const [table, otherTable] = worksheets.flatMap(({ name, rows: rawRows }) => {
     const rows = rawRows.map((cells) => cells.map(normalizeCell));
@@ -93,12 +108,7 @@ function listDataRows(rows: string[][], header: Header): { cells: string[]; rowN
   if (dataRows.length > MAX_ROSTER_ROWS) {
     throw new RosterFileError('The file has more than 20,000 rows. Split it into smaller files.');
   }
-  const secondHeader = dataRows.find(({ cells }) => isHeaderRow(cells));
-  if (secondHeader) {
-    throw new RosterFileError(
-      `Row ${secondHeader.rowNumber} starts a second table with other columns. Save each table as its own file.`,
-    );
-  }
+  assertSingleTable(rows, header);
   return dataRows;
 }
 

@@ -1,6 +1,7 @@
 import { memberInputSchema, type MemberInput } from '@fitness/api-contract/staff';
 import { ArkErrors } from 'arktype';
-import { hasSplitName, type Header, type RosterField } from './header';
+import { hasSplitName, type Header } from './header';
+import type { RosterField } from './headings';
 
 export type RowResult = { kind: 'member'; member: MemberInput } | { kind: 'error'; message: string };
 
@@ -15,7 +16,11 @@ const FIELD_LABELS: Record<string, string> = {
 const EMPTY_MARKER = /^(?:|[-–—]+|n\/a|nan|none|null)$/i;
 const SPREADSHEET_ERROR = /^#(?:N\/A|[A-Z/0]+[!?]|#+)$/;
 const TOTALS_LABEL = /^(?:grand |sub)?totals?\b/i;
-const SECTION_OR_FOOTER = /^(?:(?:station|battalion|page) \d|shift \w$|\w shift$|(?:printed|generated|exported)\b)/i;
+const SECTION_HEADING =
+  /^(?:(?:station|battalion|engine|ladder|truck|rescue|medic)\b\D{0,5}\d|(?:shift|platoon)[ -]\w$|\w[ -](?:shift|platoon)$)/i;
+const FOOTER =
+  /^(?:page \d|\d+ \p{Letter}|\* |(?:printed|generated|exported|(?:last )?updated|as of|end of|confidential)\b)|: /iu;
+const NAME_PLACEHOLDER = /^\W*(?:vacant|vacancy|open(?: position)?|unfilled|unassigned|tb[ad]|n\/a|name)\W*$/i;
 const SCIENTIFIC_NOTATION = /^\d(?:[.,](\d+))?e\+(\d+)$/i;
 const GROUPED_DIGITS = /^[1-9]\d{0,2}(?:[,. ]\d{3})+$/;
 
@@ -37,17 +42,18 @@ function expandScientificNotation(text: string): string {
   return decimals.length >= Number(exponent) && Number.isSafeInteger(value) ? String(value) : text;
 }
 
-/** Converts full-width digits, and integers that an export wrote as "12.0" or "1.2E+01". */
+/** Converts full-width digits, and integers that an export wrote as "12.0", "1.2E+01" or "'012". */
 function readOptionalValue(cell: string): string | null {
   if (EMPTY_MARKER.test(cell)) return null;
-  return expandScientificNotation(cell.normalize('NFKC')).replace(/^(\d+)[.,]00?$/, '$1');
+  return expandScientificNotation(cell.normalize('NFKC')).replace(/^'?(\d+)(?:[.,]00?)?$/, '$1');
 }
 
 function findLayoutProblem(cells: string[], header: Header): string | undefined {
   const [firstValue = '', ...otherValues] = cells.filter((cell) => cell !== '');
   if (TOTALS_LABEL.test(firstValue)) return 'This is a totals row, not a member.';
-  if (otherValues.length === 0 && SECTION_OR_FOOTER.test(firstValue))
+  if (otherValues.length === 0 && (SECTION_HEADING.test(firstValue) || FOOTER.test(firstValue))) {
     return 'This is a heading or a footer, not a member.';
+  }
   if (cells.length > header.headings.length) {
     return 'The row has more values than the header has columns. Put quotes around a value that contains a comma.';
   }
@@ -61,6 +67,8 @@ function findCellProblem(getCell: GetCell, header: Header): string | undefined {
   if (hasSplitName(header) && getCell('firstName') === '') return 'The first name is missing.';
   if (hasSplitName(header) && getCell('lastName') === '') return 'The last name is missing.';
   if (!/\p{Letter}/u.test(readName(getCell, header))) return 'The name is missing or has no letters.';
+  const nameCells = hasSplitName(header) ? [getCell('firstName'), getCell('lastName')] : [getCell('name')];
+  if (nameCells.every((cell) => NAME_PLACEHOLDER.test(cell))) return `"${nameCells[0]}" is not a member's name.`;
 
   const employeeId = readOptionalValue(getCell('employeeId')) ?? '';
   if (SCIENTIFIC_NOTATION.test(employeeId) || GROUPED_DIGITS.test(employeeId)) {
