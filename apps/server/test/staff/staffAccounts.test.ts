@@ -34,6 +34,14 @@ async function listMailTo(email: string) {
   return mail.filter(({ to }) => to === email);
 }
 
+it('ignores a role that a chief adds to their own profile', async () => {
+  const chief = await createStaffClient(context, { role: 'chief' });
+
+  await chief.patch('/staff/me', { name: 'Chris Example', title: 'Chief', role: 'clinician' });
+
+  expect(await chief.getJson('/staff/me')).toMatchObject({ name: 'Chris Example', role: 'chief' });
+});
+
 describe('sign-in', () => {
   it('sets an HttpOnly, Secure, SameSite cookie after the password and the emailed code', async () => {
     const response = await signIn(await createTestStaff(context));
