@@ -1,10 +1,11 @@
 import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { seedSignedInMember } from '../../test/data/seedSignedInMember';
 import { createFakeScreenMetricsProvider } from '../../test/fakes/fakeScreenMetrics';
 import { createTestServices } from '../../test/fakes/testServices';
 import { renderApp } from '../../test/renderApp';
+import { renderSignedInApp } from '../../test/renderSignedInApp';
+import { pressButton } from '../../test/userActions';
 
 const WELCOME_HEADING = { name: 'Enter your invite code' };
 
@@ -19,10 +20,7 @@ describe('route guards', () => {
   );
 
   it.each(['/', '/session', '/welcome'])('send a member from %s to the unaccepted safety notice', async (url) => {
-    const services = await createTestServices();
-    await seedSignedInMember(services, { profile: { safetyAcceptedVersion: 0 } });
-
-    await renderApp({ services, url });
+    await renderSignedInApp(url, { profile: { safetyAcceptedVersion: 0 } });
 
     expect(screen.getByRole('heading', { name: 'Before you start' })).toBeOnTheScreen();
   });
@@ -36,10 +34,7 @@ describe('route guards', () => {
   });
 
   it('send a signed-in member from an invite link to Home', async () => {
-    const services = await createTestServices();
-    await seedSignedInMember(services);
-
-    await renderApp({ services, url: '/welcome?code=K7M4RX92' });
+    await renderSignedInApp('/welcome?code=K7M4RX92', {});
 
     expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
   });
@@ -51,7 +46,7 @@ describe('route guards', () => {
   ])('let a signed-out member leave the deep link %s', async (url, buttonName) => {
     await renderApp({ services: await createTestServices(), url });
 
-    fireEvent.press(screen.getByRole('button', { name: buttonName }));
+    await pressButton(buttonName);
 
     expect(await screen.findByRole('heading', WELCOME_HEADING)).toBeOnTheScreen();
   });
@@ -74,7 +69,7 @@ describe('errors', () => {
     };
     act(() => router.push('/reset-password?email=a.sample@example.org'));
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Start over' }));
+    await pressButton('Start over');
 
     expect(await screen.findByRole('heading', WELCOME_HEADING)).toBeOnTheScreen();
   });
@@ -87,7 +82,7 @@ describe('errors', () => {
     await renderApp({ services });
     openDatabase.mockRestore();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
 
     expect(await screen.findByRole('heading', WELCOME_HEADING)).toBeOnTheScreen();
   });

@@ -1,9 +1,8 @@
 import type { IsoDate } from '@fitness/programs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ExerciseThumbnail, Row, RowGroup, SectionLabel } from '../../components';
+import { ExerciseThumbnail, Row, RowGroup, SectionLabel, SyncStateChip } from '../../components';
 import { formatHistoryDate } from '../history/formatHistoryDate';
-import { SyncStateChip } from '../history/SyncStateChip';
 import type { AssessmentRecord } from './loadAssessments';
 import { summarizeRanges } from './rangeValues';
 

@@ -2,10 +2,9 @@ import { formatDate } from '@fitness/programs';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useCallback, type ReactNode } from 'react';
-import { Button, Footnote, goBack, NavigationBar, Screen, ScreenTitle } from '../../components';
+import { Button, Footnote, goBack, NavigationBar, Screen, ScreenTitle, SyncStateChip } from '../../components';
 import { useMemberQuery } from '../../data/hooks';
 import type { MemberData } from '../../data/MemberData';
-import { SyncStateChip } from '../history/SyncStateChip';
 import { loadAssessmentResult } from './loadAssessmentResult';
 import { RangeSection } from './RangeSection';
 

@@ -1,26 +1,26 @@
 import type { ReactNode } from 'react';
 import { Notice, Screen, ScreenTitle } from '../../components';
-import { useMemberData, useMemberQuery, useSyncStatus } from '../../data/hooks';
+import { useMemberData } from '../../data/hooks';
+import { useFocusedQuery } from '../../shell/useFocusedQuery';
 import { HistoryPlaceholder } from '../history/HistoryPlaceholder';
 import { AssessmentHistory } from './AssessmentHistory';
 import { loadAssessments } from './loadAssessments';
 import { NoTasksCard } from './NoTasksCard';
 import { TaskCard } from './TaskCard';
 
-function formatOverline(taskCount: number, hasSynced: boolean): string {
+function formatOverline(taskCount: number, isDownloaded: boolean): string {
   if (taskCount > 0) return `${taskCount} requested`;
-  return hasSynced ? 'None requested' : 'Movement re-checks';
+  return isDownloaded ? 'None requested' : 'Movement re-checks';
 }
 
 export function AssessmentsScreen(): ReactNode {
   const member = useMemberData();
-  const { today, tasks, unknownTaskCount, records } = useMemberQuery(loadAssessments);
-  const { lastSyncedAt } = useSyncStatus();
+  const { downloadState, today, tasks, unknownTaskCount, records } = useFocusedQuery(loadAssessments);
   const taskCount = tasks.length + unknownTaskCount;
 
   return (
     <Screen onRefresh={member.syncNow}>
-      <ScreenTitle overline={formatOverline(taskCount, lastSyncedAt !== null)} title="Assessments" />
+      <ScreenTitle overline={formatOverline(taskCount, downloadState === 'complete')} title="Assessments" />
       {unknownTaskCount > 0 && (
         <Notice
           title="Update the app"

@@ -2,6 +2,7 @@ import { getAssessmentType, isAssessmentTypeId, type AssessmentType } from '@fit
 import { getProgramDate, type AssessmentTask, type IsoDate } from '@fitness/programs';
 import type { MemberData } from '../../data/MemberData';
 import type { StoredAssessment } from '../../database/recordTypes';
+import { getDownloadState, type DownloadState } from '../history/downloadState';
 
 export interface AssessmentRecord extends StoredAssessment {
   type: AssessmentType;
@@ -13,6 +14,7 @@ export interface OpenTask extends AssessmentTask {
 }
 
 interface AssessmentsData {
+  downloadState: DownloadState;
   today: IsoDate;
   tasks: OpenTask[];
   /** The number of open tasks whose type this app version lacks. */
@@ -40,6 +42,7 @@ export function loadAssessments(member: MemberData): AssessmentsData {
   const openTasks = member.listOpenTasks();
   const tasks = resolveTypes(openTasks);
   return {
+    downloadState: getDownloadState(member),
     today: member.getToday(),
     tasks,
     unknownTaskCount: openTasks.length - tasks.length,

@@ -1,30 +1,19 @@
 import { RADII } from '@fitness/design-system';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Button, Notice, Skeleton, SkeletonGroup } from '../../components';
-import { useMemberData, useSyncStatus } from '../../data/hooks';
+import { Button, Skeleton, SkeletonGroup, StateMessage } from '../../components';
+import { useMemberData, useMemberQuery, useSyncStatus } from '../../data/hooks';
+import { getDownloadState } from './downloadState';
 
-/** Shows the empty state in `children` only after the first download, since the server may hold history until then. */
-export function HistoryPlaceholder({ children }: PropsWithChildren): ReactNode {
+function DownloadFailure(): ReactNode {
   const member = useMemberData();
-  const { lastSyncedAt, lastError, isSyncing } = useSyncStatus();
-  if (lastSyncedAt !== null) return children;
-
-  if (lastError === null) {
-    return (
-      <SkeletonGroup label="Loading your history">
-        <Skeleton height={252} radius={RADII.card} />
-        <Skeleton height={252} radius={RADII.card} />
-        <Skeleton height={56} radius={RADII.card} />
-      </SkeletonGroup>
-    );
-  }
-
+  const { isSyncing } = useSyncStatus();
   return (
     <>
-      <Notice
-        icon={WifiOff}
+      <StateMessage
+        icon={CloudOff}
+        iconColor="warning"
         title="Your history hasn’t downloaded yet"
         description="It will appear once this phone can reach your department’s server."
       />
@@ -37,4 +26,22 @@ export function HistoryPlaceholder({ children }: PropsWithChildren): ReactNode {
       />
     </>
   );
+}
+
+/** Replaces `children` until the first download is complete, since they would present a partial history as whole. */
+export function HistoryPlaceholder({ children }: PropsWithChildren): ReactNode {
+  switch (useMemberQuery(getDownloadState)) {
+    case 'complete':
+      return children;
+    case 'failed':
+      return <DownloadFailure />;
+    case 'pending':
+      return (
+        <SkeletonGroup label="Loading your history">
+          <Skeleton height={252} radius={RADII.card} />
+          <Skeleton height={252} radius={RADII.card} />
+          <Skeleton height={56} radius={RADII.card} />
+        </SkeletonGroup>
+      );
+  }
 }

@@ -3,11 +3,10 @@ import { formatDuration, formatTime, sumCounts, type IsoDate } from '@fitness/pr
 import type { ReactNode } from 'react';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { ProgressRing, Row, RowGroup, Text } from '../../components';
+import { ProgressRing, Row, RowGroup, SyncStateChip, Text } from '../../components';
 import type { StoredSession } from '../../database/recordTypes';
 import { EndReasonChip } from '../summary/EndReasonChip';
 import { formatHistoryDate } from './formatHistoryDate';
-import { SyncStateChip } from './SyncStateChip';
 
 interface SessionHistoryCardProps {
   session: StoredSession;

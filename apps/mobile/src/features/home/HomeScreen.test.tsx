@@ -1,25 +1,19 @@
 import { describe, expect, it } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createSamplePainReport, createSampleProgram, createSampleSession } from '../../../test/data/sampleRecords';
-import { createSampleSyncPage, seedSignedInMember, type MemberSeed } from '../../../test/data/seedSignedInMember';
+import { createSampleSyncPage, type MemberSeed } from '../../../test/data/seedSignedInMember';
 import { createStubApi } from '../../../test/data/stubApi';
 import { createFakeScreenMetricsProvider } from '../../../test/fakes/fakeScreenMetrics';
 import type { FakeServicesOptions } from '../../../test/fakes/fakeServices';
-import { createTestServices } from '../../../test/fakes/testServices';
 import { renderApp } from '../../../test/renderApp';
+import { renderRecoveredApp, renderSignedInApp } from '../../../test/renderSignedInApp';
+import { pressButton } from '../../../test/userActions';
 
 const HOUR_MS = 3_600_000;
 
 /** The date is Thursday, 14 January 2027. The default program has 10 squats every day. */
-async function renderHome(seed: MemberSeed = {}, options: Partial<FakeServicesOptions> = {}) {
-  const services = await createTestServices(options);
-  await seedSignedInMember(services, { programs: [createSampleProgram()], ...seed });
-  await renderApp({ services });
-  return services;
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
+function renderHome(seed: MemberSeed = {}, options: Partial<FakeServicesOptions> = {}) {
+  return renderSignedInApp('/', { programs: [createSampleProgram()], ...seed }, options);
 }
 
 describe('routine', () => {
@@ -76,7 +70,7 @@ describe('routine', () => {
   it('shows the focus and the prescriber of a tapped exercise', async () => {
     await renderHome();
 
-    pressButton('Squat, 1 × 10');
+    await pressButton('Squat, 1 × 10');
 
     expect(screen.getByText('Your program’s focus')).toBeOnTheScreen();
     expect(screen.getByText('Physical therapist')).toBeOnTheScreen();
@@ -171,7 +165,7 @@ describe('program update', () => {
   it('stays dismissed after a relaunch', async () => {
     const services = await renderHome({ programs, localPreferences: { lastSeenProgramVersion: 1 } });
 
-    pressButton('Got it');
+    await pressButton('Got it');
     await screen.unmountAsync();
     await renderApp({ services });
 
@@ -195,7 +189,7 @@ describe('sync', () => {
   it('explains a failed "Sync now"', async () => {
     await renderHome({ pendingSessions: [createSampleSession()] });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Sync now' }));
+    await pressButton('Sync now');
 
     expect(await screen.findByText(/^No signal/)).toBeOnTheScreen();
   });
@@ -206,5 +200,23 @@ describe('sync', () => {
     await renderHome({ pendingSessions: [createSampleSession()] }, { fetch });
 
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+  });
+});
+
+describe('before the first download', () => {
+  it('marks no day as missed', async () => {
+    await renderRecoveredApp('/', {
+      programs: [createSampleProgram()],
+      sessions: [createSampleSession({ programDate: '2027-01-13' })],
+    });
+
+    expect(screen.getByText('Your week and streak')).toBeOnTheScreen();
+    expect(screen.queryAllByLabelText(/missed/)).toEqual([]);
+  });
+
+  it('does not claim that no program is assigned', async () => {
+    await renderRecoveredApp('/', {});
+
+    expect(await screen.findByText('Your program hasn’t downloaded yet')).toBeOnTheScreen();
   });
 });

@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../components';
-import { useMemberData, useMemberQuery, useSyncStatus } from '../../data/hooks';
+import { useMemberData } from '../../data/hooks';
+import { useFocusedQuery } from '../../shell/useFocusedQuery';
 import { HomeSkeleton } from './HomeSkeleton';
 import { loadHome } from './loadHome';
 import { NoProgram } from './NoProgram';
 import { ProgramOverview } from './ProgramOverview';
 
 function HomeContent(): ReactNode {
-  const home = useMemberQuery(loadHome);
-  const { lastSyncedAt, lastError } = useSyncStatus();
+  const home = useFocusedQuery(loadHome);
   if (home.today.program) return <ProgramOverview home={home} program={home.today.program} />;
-  const isFirstSyncPending = lastSyncedAt === null && lastError === null;
-  return isFirstSyncPending ? <HomeSkeleton today={home.today.date} /> : <NoProgram home={home} />;
+  return home.downloadState === 'pending' ? <HomeSkeleton today={home.today.date} /> : <NoProgram home={home} />;
 }
 
 export function HomeScreen(): ReactNode {

@@ -1,6 +1,6 @@
 import { SPACING, STANDING_POSE } from '@fitness/design-system';
 import { getExercise, getThumbnailPose } from '@fitness/exercises';
-import { formatDate, type IsoDate } from '@fitness/programs';
+import { formatDate } from '@fitness/programs';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -21,12 +21,12 @@ import {
 } from '../../components';
 import { useMemberData, useProfile, useSyncStatus } from '../../data/hooks';
 import { useIsLargeText } from '../../theme';
+import { useLastSyncText } from '../syncLog/useLastSyncText';
 import { formatDayWithShift } from './dayTexts';
 import { getFirstName } from './getFirstName';
 import { HomeNotices } from './HomeNotices';
 import type { HomeData } from './loadHome';
 import { SyncCard } from './SyncCard';
-import { useLastSyncText } from './useLastSyncText';
 
 function FigureGroup(): ReactNode {
   return (
@@ -38,7 +38,13 @@ function FigureGroup(): ReactNode {
   );
 }
 
-function ProgramStatus({ startDate }: { startDate: IsoDate | null }): ReactNode {
+function describeProgramStatus({ downloadState, nextProgramDate }: HomeData): string {
+  if (nextProgramDate) return `Your program starts on ${formatDate(nextProgramDate, 'long')}`;
+  if (downloadState !== 'complete') return 'Your program hasn’t downloaded yet';
+  return 'Your program will appear once your department assigns it';
+}
+
+function ProgramStatus({ title }: { title: string }): ReactNode {
   const member = useMemberData();
   const { isSyncing, lastError } = useSyncStatus();
   const lastSync = useLastSyncText();
@@ -46,9 +52,7 @@ function ProgramStatus({ startDate }: { startDate: IsoDate | null }): ReactNode 
     <>
       <View style={styles.texts}>
         <Text role="heading" variant="statement">
-          {startDate
-            ? `Your program starts on ${formatDate(startDate, 'long')}`
-            : 'Your program will appear once your department assigns it'}
+          {title}
         </Text>
         {lastSync && (
           <Text color="textSecondary">
@@ -88,7 +92,7 @@ export function NoProgram({ home }: { home: HomeData }): ReactNode {
       <HeroCard
         contentStyle={styles.content}
         footerStyle={styles.footer}
-        footer={<ProgramStatus startDate={home.nextProgramDate} />}
+        footer={<ProgramStatus title={describeProgramStatus(home)} />}
       >
         {!isLargeText && <FigureGroup />}
       </HeroCard>

@@ -2,28 +2,19 @@ import { MIN_TARGET_SIZE, RADII, SPACING } from '@fitness/design-system';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, formatCount, Icon, Pressable, Text, useAnnouncement } from '../../components';
-import { useMemberData, useSyncStatus } from '../../data/hooks';
+import { useSyncStatus } from '../../data/hooks';
 import { useIsLargeText } from '../../theme';
-import { useLastSyncText } from './useLastSyncText';
+import { SYNC_ERROR_TEXTS } from '../syncLog/syncErrorTexts';
+import { useLastSyncText } from '../syncLog/useLastSyncText';
+import { useManualSync } from '../syncLog/useManualSync';
 
-const OFFLINE_MESSAGE = 'No signal. Saved on this phone.';
-const FAILURE_MESSAGE = 'Not sent. Saved on this phone.';
-
-function PendingStatus(): ReactNode {
-  const member = useMemberData();
-  const { pendingCount, isSyncing, lastError } = useSyncStatus();
-  const [hasRetried, setHasRetried] = useState(false);
-  const failureMessage = lastError === 'offline' || lastError === 'timeout' ? OFFLINE_MESSAGE : FAILURE_MESSAGE;
-  const hasRetryFailed = hasRetried && !isSyncing;
-  useAnnouncement(hasRetryFailed ? failureMessage : null);
-
-  async function retrySync(): Promise<void> {
-    await member.syncNow();
-    setHasRetried(true);
-  }
+function PendingStatus({ pendingCount }: { pendingCount: number }): ReactNode {
+  const { isSyncing, error, startSync } = useManualSync();
+  const failureMessage = error && `${SYNC_ERROR_TEXTS[error].cause}. Saved on this phone.`;
+  useAnnouncement(failureMessage);
 
   return (
     <View style={styles.row}>
@@ -33,14 +24,14 @@ function PendingStatus(): ReactNode {
           <Text variant="bodyStrong" size={15}>
             {formatCount(pendingCount, 'pending sync')}
           </Text>
-          {hasRetryFailed && (
+          {failureMessage !== null && (
             <Text variant="caption" size={13} color="textSecondary">
               {failureMessage}
             </Text>
           )}
         </View>
       </View>
-      <Pressable aria-busy={isSyncing} disabled={isSyncing} onPress={() => void retrySync()} style={styles.action}>
+      <Pressable aria-busy={isSyncing} disabled={isSyncing} onPress={startSync} style={styles.action}>
         <Text variant="bodyStrong" size={15} color={isSyncing ? 'textSecondary' : 'accentText'}>
           {isSyncing ? 'Syncing…' : 'Sync now'}
         </Text>
@@ -56,7 +47,7 @@ function SyncedStatus(): ReactNode {
       <View style={styles.status}>
         <Icon icon={lastSync ? CloudCheck : CloudDownload} size={20} color="textSecondary" isScalable />
         <Text size={15} style={styles.label}>
-          {lastSync ? 'Everything is synced' : 'Your history arrives with the next sync'}
+          {lastSync ? 'Everything is synced' : 'No sync yet'}
         </Text>
       </View>
       {lastSync && (
@@ -75,7 +66,7 @@ export function SyncCard(): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <Card style={isLargeText ? styles.largeCard : styles.card}>
-      {pendingCount > 0 ? <PendingStatus /> : <SyncedStatus />}
+      {pendingCount > 0 ? <PendingStatus pendingCount={pendingCount} /> : <SyncedStatus />}
     </Card>
   );
 }

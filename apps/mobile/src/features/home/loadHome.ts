@@ -11,6 +11,7 @@ import {
   type TrainingHistory,
 } from '@fitness/programs';
 import type { MemberData } from '../../data/MemberData';
+import { getDownloadState, type DownloadState } from '../history/downloadState';
 import { createRoutine, getRoutineProgress, type Routine, type RoutineProgress } from './routine';
 
 export type Agenda =
@@ -21,6 +22,7 @@ export type Agenda =
   | { kind: 'unsupported'; routine: null };
 
 export interface HomeData {
+  downloadState: DownloadState;
   today: ProgramDay;
   weekDays: ProgramDay[];
   streak: number;
@@ -58,6 +60,7 @@ export function loadHome(member: MemberData): HomeData {
     .map(({ activeFrom }) => activeFrom)
     .filter((activeFrom) => activeFrom > date);
   return {
+    downloadState: getDownloadState(member),
     today,
     weekDays: listProgramDays(history, week, date),
     streak: member.getStreak(),

@@ -15,6 +15,11 @@ const NOTICES = {
     title: 'Connect to redeem your code',
     description: 'You’re offline. Your code stays here until you have a signal.',
   },
+  offlineDeletion: {
+    icon: WifiOff,
+    title: 'Connect to delete your account',
+    description: 'Your department’s server has to confirm it first.',
+  },
   rateLimited: { icon: Clock, title: 'Too many tries', description: 'Wait a few minutes, then try again.' },
   failed: { title: 'That didn’t go through', description: 'Nothing you did caused it. Try again in a moment.' },
   inviteNotFound: {

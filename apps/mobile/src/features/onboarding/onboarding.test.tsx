@@ -1,10 +1,12 @@
 import type { ErrorCode } from '@fitness/api-contract';
 import { describe, expect, it } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createSampleSyncPage, seedSignedInMember } from '../../../test/data/seedSignedInMember';
 import { createErrorResponse, createStubApi } from '../../../test/data/stubApi';
 import { createTestServices } from '../../../test/fakes/testServices';
 import { renderApp } from '../../../test/renderApp';
+import { renderSignedInApp } from '../../../test/renderSignedInApp';
+import { fillField, pressButton, pressControl } from '../../../test/userActions';
 
 const DEPARTMENT = { departmentId: 'department1', departmentName: 'Example Valley Fire' };
 const RESET_URL = '/reset-password?email=a.sample@example.org';
@@ -15,14 +17,6 @@ async function renderSignedOut(url: string, responses: Record<string, Response> 
   const services = await createTestServices({ fetch: api.fetch });
   await renderApp({ services, url });
   return { api, services };
-}
-
-function fillField(label: string, text: string) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
-function pressButton(name: string) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 describe('invite code', () => {
@@ -181,10 +175,8 @@ it.each<[number, ErrorCode, RegExp]>([
 });
 
 describe('safety notice', () => {
-  async function renderSafetyNotice() {
-    const services = await createTestServices();
-    await seedSignedInMember(services, { profile: { safetyAcceptedVersion: 0 } });
-    await renderApp({ services });
+  function renderSafetyNotice() {
+    return renderSignedInApp('/', { profile: { safetyAcceptedVersion: 0 } });
   }
 
   it('cannot be accepted before the box is checked', async () => {
@@ -196,7 +188,7 @@ describe('safety notice', () => {
   it('opens Home once accepted', async () => {
     await renderSafetyNotice();
 
-    fireEvent.press(screen.getByRole('checkbox'));
+    await pressControl('checkbox', /^I have read/);
     await pressButton('Accept and continue');
 
     expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();

@@ -5,11 +5,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Camera from 'lucide-react-native/icons/camera';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactNode } from 'react';
-import { Row, RowGroup, SegmentedControl, SwitchRow } from '../../components';
+import { Row, RowGroup, SaveFailureNotice, SegmentedControl, SwitchRow } from '../../components';
 import { useLocalPreferences, useMemberData, useProfile } from '../../data/hooks';
 import type { SyncedPreferences } from '../../data/MemberData';
 import { AppearanceRow } from './AppearanceRow';
-import { SaveFailureNotice } from './SaveFailureNotice';
 
 const CAMERA_OPTIONS = [
   { value: 'front', label: 'Front' },

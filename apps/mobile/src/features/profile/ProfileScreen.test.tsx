@@ -7,13 +7,9 @@ import { createErrorResponse, createStubApi } from '../../../test/data/stubApi';
 import { createTestServices } from '../../../test/fakes/testServices';
 import { renderApp } from '../../../test/renderApp';
 import { renderSignedInApp } from '../../../test/renderSignedInApp';
+import { pressButton, pressControl } from '../../../test/userActions';
 
 const TWO_PENDING = { pendingSessions: [createSampleSession()], pendingAssessments: [createSampleAssessment()] };
-
-/** Of several controls with this name, it presses the last, which is the one in an open sheet. */
-async function pressControl(role, name) {
-  await act(async () => fireEvent.press(screen.getAllByRole(role, { name }).at(-1)));
-}
 
 function createFailingApi(status, code) {
   const api = createStubApi(createSampleSyncPage());
@@ -26,6 +22,19 @@ it('shows the name as text, with the department and station', async () => {
 
   expect(screen.getByRole('heading', { name: "<b>O'Neil</b>" })).toBeOnTheScreen();
   expect(screen.getByText('Example Valley Fire · Station 4')).toBeOnTheScreen();
+});
+
+it('opens a screen once on a double tap', async () => {
+  await renderSignedInApp('/profile', {});
+  const row = screen.getByRole('button', { name: 'Sync log' });
+
+  await act(async () => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Alex Sample' })).toBeOnTheScreen();
 });
 
 describe('preferences', () => {
@@ -46,15 +55,15 @@ describe('preferences', () => {
     await pressControl('radio', 'Back');
 
     expect(screen.getByRole('radio', { name: 'Front' })).toBeChecked();
-    expect(screen.getByText('That change wasn’t saved')).toBeOnTheScreen();
+    expect(screen.getByText('That wasn’t saved')).toBeOnTheScreen();
   });
 
   it('shows the appearance that was chosen in its sheet', async () => {
     await renderSignedInApp('/profile', {});
 
-    await pressControl('button', /Appearance/);
+    await pressButton(/Appearance/);
     await pressControl('radio', 'Dark');
-    await pressControl('button', 'Done');
+    await pressButton('Done');
 
     expect(screen.getByRole('button', { name: /Appearance/ })).toHaveTextContent(/Dark/);
   });
@@ -67,15 +76,23 @@ describe('"Sync now"', () => {
     expect(screen.getByText('2 pending')).toBeOnTheScreen();
     api.handleRequest = null;
 
-    await pressControl('button', 'Sync now');
+    await pressButton('Sync now');
 
     expect(await screen.findByText('All synced')).toBeOnTheScreen();
+  });
+
+  it('explains a record that the server refuses', async () => {
+    await renderSignedInApp('/profile', TWO_PENDING, { fetch: createFailingApi(400, 'invalidRequest').fetch });
+
+    await pressButton('Sync now');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Refused by the server/);
   });
 
   it('explains a failure', async () => {
     await renderSignedInApp('/profile', TWO_PENDING);
 
-    await pressControl('button', 'Sync now');
+    await pressButton('Sync now');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/No signal/);
   });
@@ -85,7 +102,7 @@ describe('leaving', () => {
   it('says that pending records stay on the phone before signing out', async () => {
     await renderSignedInApp('/profile', TWO_PENDING);
 
-    await pressControl('button', 'Sign out');
+    await pressButton('Sign out');
 
     expect(screen.getByText('They will stay on this phone until you sign in here again.')).toBeOnTheScreen();
   });
@@ -93,8 +110,8 @@ describe('leaving', () => {
   it('returns to the invite code after a confirmed sign-out', async () => {
     await renderSignedInApp('/profile', {});
 
-    await pressControl('button', 'Sign out');
-    await pressControl('button', 'Sign out');
+    await pressButton('Sign out');
+    await pressButton('Sign out');
 
     expect(await screen.findByRole('button', { name: 'Redeem' })).toBeOnTheScreen();
   });
@@ -102,7 +119,7 @@ describe('leaving', () => {
   it('says what a deletion discards and what it keeps', async () => {
     await renderSignedInApp('/profile', TWO_PENDING);
 
-    await pressControl('button', 'Delete account');
+    await pressButton('Delete account');
 
     expect(screen.getByText('They will be deleted without being sent.')).toBeOnTheScreen();
     expect(screen.getByText(/Your roster entry stays/)).toBeOnTheScreen();
@@ -111,8 +128,8 @@ describe('leaving', () => {
   it('asks for a connection to delete the account', async () => {
     await renderSignedInApp('/profile', {});
 
-    await pressControl('button', 'Delete account');
-    await pressControl('button', 'Delete account');
+    await pressButton('Delete account');
+    await pressButton('Delete account');
 
     expect(await screen.findByText('Connect to delete your account')).toBeOnTheScreen();
   });
@@ -122,7 +139,7 @@ describe('sync log', () => {
   it('has an empty state', async () => {
     await renderSignedInApp('/profile', {});
 
-    await pressControl('button', 'Sync log');
+    await pressButton('Sync log');
 
     expect(screen.getByText('Nothing to send')).toBeOnTheScreen();
   });

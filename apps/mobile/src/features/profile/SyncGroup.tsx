@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Chip, Row, RowGroup } from '../../components';
 import { useMemberQuery, useSyncStatus } from '../../data/hooks';
-import { loadSyncLog } from '../syncLog/loadSyncLog';
+import { loadRepairSummary } from '../syncLog/loadRepairSummary';
 import { SyncFailureNotice } from '../syncLog/SyncFailureNotice';
 import { useManualSync } from '../syncLog/useManualSync';
 
@@ -18,14 +18,14 @@ function getProblemLabel(lostCount: number, failedCount: number): string | null 
 }
 
 export function SyncGroup(): ReactNode {
-  const { pendingCount, failedCount } = useSyncStatus();
-  const { repair } = useMemberQuery(loadSyncLog);
+  const { pendingCount, failedCount, lastSyncedAt } = useSyncStatus();
+  const repair = useMemberQuery(loadRepairSummary);
   const { lastSyncLabel, isSyncing, error, startSync } = useManualSync();
   const problemLabel = getProblemLabel(repair?.lostCount ?? 0, failedCount);
   const status =
     pendingCount > 0
       ? ({ icon: CloudUpload, iconColor: 'warning', title: `${pendingCount} pending` } as const)
-      : { icon: CloudCheck, title: 'All synced' };
+      : { icon: CloudCheck, title: lastSyncedAt === null ? 'Nothing to send' : 'All synced' };
 
   return (
     <RowGroup>

@@ -1,12 +1,19 @@
 import { describe, expect, it } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 import { createSampleProgram, createSampleSession } from '../../../test/data/sampleRecords';
-import { renderSignedInApp } from '../../../test/renderSignedInApp';
+import { renderRecoveredApp, renderSignedInApp } from '../../../test/renderSignedInApp';
+import { pressButton, pressControl } from '../../../test/userActions';
 
 /** The date is Thursday, 14 January 2027. The program has 10 squats every day from 4 January. */
 function renderProgress(sessions, url = '/progress') {
   return renderSignedInApp(url, { programs: [createSampleProgram()], sessions });
+}
+
+function layOutChart(label) {
+  const chart = screen.getByLabelText(label);
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 318 } } });
+  return chart;
 }
 
 describe('charts', () => {
@@ -28,11 +35,29 @@ describe('charts', () => {
 
   it('draws one block for each due day', async () => {
     await renderProgress([createSampleSession()]);
-    const chart = screen.getByLabelText(/^Sessions completed/);
 
-    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 318 } } });
+    const chart = layOutChart(/^Sessions completed/);
 
     expect(chart.findAllByType(Path)).toHaveLength(14);
+  });
+
+  it('does not chart a history that is not downloaded yet', async () => {
+    await renderRecoveredApp('/progress', {
+      programs: [createSampleProgram()],
+      pendingSessions: [createSampleSession()],
+    });
+
+    expect(await screen.findByText('Your history hasn’t downloaded yet')).toBeOnTheScreen();
+  });
+
+  it('keeps a chart’s layout through a sync that changes nothing', async () => {
+    const { appLifecycle } = await renderProgress([createSampleSession()]);
+    const chart = layOutChart(/^Sessions completed/);
+    const { node } = chart.findByProps({ handleGesture: false }).props;
+
+    await act(async () => appLifecycle.setValue(true));
+
+    expect(chart.findByProps({ handleGesture: false }).props.node).toBe(node);
   });
 
   it('shows the quality of the selected exercise', async () => {
@@ -40,10 +65,34 @@ describe('charts', () => {
       createSampleSession({ results: [{ meanQuality: 0.9 }, { exerciseId: 'gluteBridge', meanQuality: 0.7 }] }),
     ]);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Exercise: Squat' }));
-    fireEvent.press(screen.getByRole('radio', { name: 'Glute bridge' }));
+    await pressButton('Exercise: Squat');
+    await pressControl('radio', 'Glute bridge');
 
     expect(screen.getByText('70%')).toBeOnTheScreen();
+  });
+});
+
+describe('while another tab is shown', () => {
+  const WEEK_MS = 7 * 24 * 3_600_000;
+
+  async function advanceWeekOnHome() {
+    const { clock } = await renderProgress([createSampleSession()]);
+    await pressControl('tab', 'Home');
+    await act(async () => clock.advanceBy(WEEK_MS));
+  }
+
+  it('reads nothing', async () => {
+    await advanceWeekOnHome();
+
+    expect(screen.getByLabelText(/Week of Jan 11: 1 of 7\.$/, { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('is up to date on return', async () => {
+    await advanceWeekOnHome();
+
+    await pressControl('tab', 'Progress');
+
+    expect(screen.getByLabelText(/Week of Jan 18: 0 of 7\.$/)).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Screen, ScreenTitle, StreakBadge } from '../../components';
-import { useMemberData, useMemberQuery, useSyncStatus } from '../../data/hooks';
+import { useMemberData } from '../../data/hooks';
+import { useFocusedQuery } from '../../shell/useFocusedQuery';
 import { HistoryPlaceholder } from '../history/HistoryPlaceholder';
 import { AdherenceCard } from './AdherenceCard';
 import { EmptyProgressCard } from './EmptyProgressCard';
@@ -10,28 +11,28 @@ import { QualityCard } from './QualityCard';
 
 export function ProgressScreen(): ReactNode {
   const member = useMemberData();
-  const progress = useMemberQuery(loadProgress);
-  const { lastSyncedAt } = useSyncStatus();
+  const progress = useFocusedQuery(loadProgress);
+  const isDownloaded = progress.downloadState === 'complete';
   const hasSessions = progress.lastSessionDate !== null;
-  const overline = hasSessions || lastSyncedAt === null ? `Last ${PROGRESS_WEEK_COUNT} weeks` : 'No sessions yet';
+  const overline = hasSessions || !isDownloaded ? `Last ${PROGRESS_WEEK_COUNT} weeks` : 'No sessions yet';
 
   return (
     <Screen onRefresh={member.syncNow}>
       <ScreenTitle
         overline={overline}
         title="Progress"
-        trailing={hasSessions && <StreakBadge dayCount={progress.streak} />}
+        trailing={isDownloaded && hasSessions && <StreakBadge dayCount={progress.streak} />}
       />
-      {hasSessions ? (
-        <>
-          <AdherenceCard weeks={progress.weeks} />
-          <QualityCard trends={progress.qualityTrends} />
-        </>
-      ) : (
-        <HistoryPlaceholder>
+      <HistoryPlaceholder>
+        {hasSessions ? (
+          <>
+            <AdherenceCard weeks={progress.weeks} />
+            <QualityCard trends={progress.qualityTrends} />
+          </>
+        ) : (
           <EmptyProgressCard isRoutineOpen={progress.isRoutineOpen} />
-        </HistoryPlaceholder>
-      )}
+        )}
+      </HistoryPlaceholder>
       <HistoryLinks progress={progress} />
     </Screen>
   );

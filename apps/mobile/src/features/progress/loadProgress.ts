@@ -8,11 +8,13 @@ import {
 } from '@fitness/programs';
 import type { MemberData } from '../../data/MemberData';
 import { listAssessmentRecords, type AssessmentRecord } from '../assessments/loadAssessments';
+import { getDownloadState, type DownloadState } from '../history/downloadState';
 import { listQualityTrends, type QualityTrend } from './qualityTrends';
 
 export const PROGRESS_WEEK_COUNT = 8;
 
 export interface ProgressData {
+  downloadState: DownloadState;
   today: IsoDate;
   streak: number;
   weeks: WeeklyAdherence[];
@@ -29,6 +31,7 @@ export function loadProgress(member: MemberData): ProgressData {
     endDate: today,
   });
   return {
+    downloadState: getDownloadState(member),
     today,
     streak: member.getStreak(),
     weeks: listWeeklyAdherence(history, today, PROGRESS_WEEK_COUNT),

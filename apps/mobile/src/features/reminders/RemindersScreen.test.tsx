@@ -1,14 +1,15 @@
 import { expect, it } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createSampleProgram } from '../../../test/data/sampleRecords';
 import { renderSignedInApp } from '../../../test/renderSignedInApp';
+import { pressControl } from '../../../test/userActions';
 
 const DENIED_TEXT = 'Notifications are off for this app';
 
 async function enableReminders(promptResponse) {
   const services = await renderSignedInApp('/reminders', { programs: [createSampleProgram()] });
   services.notifications.permission.promptResponse = promptResponse;
-  await act(async () => fireEvent.press(screen.getByRole('switch', { name: 'Remind me' })));
+  await pressControl('switch', 'Remind me');
   return services;
 }
 

@@ -1,4 +1,4 @@
-import { formatDate, formatTime, getProgramDate, type ReminderTimes } from '@fitness/programs';
+import { formatDate, formatTime, type ReminderTimes } from '@fitness/programs';
 import { useCallback, useState } from 'react';
 import { useLocalPreferences, useMemberData, useMemberQuery, useProfile } from '../../data/hooks';
 import type { MemberData } from '../../data/MemberData';
@@ -6,6 +6,7 @@ import type { LocalPreferences } from '../../database/localPreferences';
 import type { Clock } from '../../services/Clock';
 import { useServices } from '../../services/ServicesContext';
 import { usePermission } from '../../services/usePermission';
+import { getCalendarDate } from '../history/getCalendarDate';
 import { listReminders } from './listReminders';
 
 interface ReminderSettings {
@@ -24,8 +25,8 @@ function describeNextReminder(member: MemberData, clock: Clock): string | null {
   const [reminder] = listReminders(member, clock);
   if (!reminder) return null;
   const timeZone = clock.getTimeZone();
-  const calendarDate = getProgramDate(reminder.epochMs, { timeZone, dayStartHour: 0 });
-  return `${formatDate(calendarDate, 'weekdayMonthDay')} at ${formatTime(new Date(reminder.epochMs).toISOString(), timeZone)}`;
+  const instant = new Date(reminder.epochMs).toISOString();
+  return `${formatDate(getCalendarDate(instant, timeZone), 'weekdayMonthDay')} at ${formatTime(instant, timeZone)}`;
 }
 
 export function useReminderSettings(): ReminderSettings {

@@ -1,17 +1,14 @@
 import { expect, it } from '@jest/globals';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { SAMPLE_PROFILE } from '../../../test/data/sampleRecords';
 import { renderSignedInApp } from '../../../test/renderSignedInApp';
+import { pressButton, pressControl } from '../../../test/userActions';
 import { getUser } from '../../database/repositories/users';
 
 const SAVED_SCHEDULE = { pattern: [1, 0, 0], anchorDate: '2027-01-14', dayStartHour: 7, flippedDates: [] };
 
 function renderSchedule(shiftSchedule) {
   return renderSignedInApp('/shift-schedule', { profile: { shiftSchedule } });
-}
-
-async function pressControl(name, role = 'button') {
-  await fireEventAsync.press(screen.getByRole(role, { name }));
 }
 
 function readSchedule(services) {
@@ -21,10 +18,10 @@ function readSchedule(services) {
 it('saves a custom pattern', async () => {
   const services = await renderSchedule(null);
 
-  await pressControl('Custom', 'radio');
-  await pressControl('Add a day');
-  await pressControl('Day 3, off shift');
-  await pressControl('Save schedule');
+  await pressControl('radio', 'Custom');
+  await pressButton('Add a day');
+  await pressButton('Day 3, off shift');
+  await pressButton('Save schedule');
 
   expect(readSchedule(services).pattern).toEqual([1, 0, 1, 0]);
 });
@@ -32,8 +29,8 @@ it('saves a custom pattern', async () => {
 it('saves overtime on a future day', async () => {
   const services = await renderSchedule(SAVED_SCHEDULE);
 
-  await pressControl('Friday, January 15, off shift');
-  await pressControl('Save schedule');
+  await pressButton('Friday, January 15, off shift');
+  await pressButton('Save schedule');
 
   expect(readSchedule(services).flippedDates).toEqual(['2027-01-15']);
 });
@@ -47,8 +44,8 @@ it('allows no trade on a past day', async () => {
 it('asks before leaving with unsaved changes', async () => {
   await renderSchedule(SAVED_SCHEDULE);
 
-  await pressControl('48/96', 'radio');
-  await pressControl('Back');
+  await pressControl('radio', '48/96');
+  await pressButton('Back');
 
   expect(await screen.findByText('Save your changes?')).toBeOnTheScreen();
 });
@@ -56,8 +53,8 @@ it('asks before leaving with unsaved changes', async () => {
 it('removes the schedule after confirmation', async () => {
   const services = await renderSchedule(SAVED_SCHEDULE);
 
-  await pressControl('I no longer work shifts');
-  await pressControl('Remove schedule');
+  await pressButton('I no longer work shifts');
+  await pressButton('Remove schedule');
 
   expect(readSchedule(services)).toBeNull();
 });

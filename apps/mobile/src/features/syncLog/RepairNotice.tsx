@@ -1,7 +1,7 @@
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components';
-import type { RepairSummary } from './loadSyncLog';
+import type { RepairSummary } from './loadRepairSummary';
 
 /** Returns no sentence when `count` is 0. */
 function createSentences(count: number, singularEnding: string, pluralEnding: string): string[] {

@@ -1,7 +1,16 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { Fragment, type ReactNode } from 'react';
-import { Button, Emblem, NavigationBar, RowGroup, Screen, ScreenTitle, SectionLabel, Text } from '../../components';
+import {
+  Button,
+  NavigationBar,
+  RowGroup,
+  Screen,
+  ScreenTitle,
+  SectionLabel,
+  StateMessage,
+  Text,
+} from '../../components';
 import { useMemberData, useMemberQuery } from '../../data/hooks';
 import { EntryRow } from './EntryRow';
 import { loadSyncLog } from './loadSyncLog';
@@ -9,21 +18,6 @@ import { RepairNotice } from './RepairNotice';
 import { SyncFailureNotice } from './SyncFailureNotice';
 import { useManualSync } from './useManualSync';
 import { WaitingSection } from './WaitingSection';
-
-function EmptyLog(): ReactNode {
-  return (
-    <>
-      <Emblem icon={CloudCheck} />
-      <Text role="heading" variant="heading">
-        Nothing to send
-      </Text>
-      <Text color="textSecondary">
-        Sessions, re-checks and pain reports are saved on this phone first. Each one shows up here when it’s sent to
-        your department.
-      </Text>
-    </>
-  );
-}
 
 export function SyncLogScreen(): ReactNode {
   const { syncNow } = useMemberData();
@@ -61,7 +55,13 @@ export function SyncLogScreen(): ReactNode {
           </RowGroup>
         </Fragment>
       ))}
-      {outboxItems.length === 0 && sections.length === 0 && <EmptyLog />}
+      {outboxItems.length === 0 && sections.length === 0 && (
+        <StateMessage
+          icon={CloudCheck}
+          title="Nothing to send"
+          description="Sessions, re-checks and pain reports are saved on this phone first. Each one shows up here when it’s sent to your department."
+        />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useEffect, useReducer, type ReactNode } from 'react';
-import { Chip, Footnote, IconTile, Row, RowGroup, SectionLabel } from '../../components';
+import { Footnote, IconTile, Row, RowGroup, SectionLabel, SyncStateChip } from '../../components';
 import type { OutboxItem } from '../../database/recordTypes';
 import { useServices } from '../../services/ServicesContext';
 import { getRemainingDelayMs } from '../../sync/backoff';
@@ -40,13 +40,7 @@ export function WaitingSection({ outboxItems }: { outboxItems: OutboxItem[] }): 
             title={getRecordTitle(item)}
             subtitle={getStatusText(item, epochMs)}
             leading={<IconTile icon={item.syncState === 'failed' ? CloudAlert : CloudUpload} color="warning" />}
-            trailing={
-              item.syncState === 'failed' ? (
-                <Chip label="Failed" tone="warningSolid" />
-              ) : (
-                <Chip label="Pending" tone="warning" />
-              )
-            }
+            trailing={<SyncStateChip syncState={item.syncState} hasIcon={false} />}
           />
         ))}
       </RowGroup>

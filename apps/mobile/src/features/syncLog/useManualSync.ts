@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useAnnouncement } from '../../components';
 import { useMemberData, useSyncStatus } from '../../data/hooks';
+import type { SyncStatus } from '../../data/MemberData';
 import type { SyncError } from '../../sync/SyncError';
-import { useLastSyncText } from '../home/useLastSyncText';
+import { useLastSyncText } from './useLastSyncText';
 
 interface ManualSync {
   lastSyncLabel: string;
@@ -12,25 +13,30 @@ interface ManualSync {
   startSync: () => void;
 }
 
+function getSyncError({ lastError, failedCount }: SyncStatus): SyncError | null {
+  return lastError ?? (failedCount > 0 ? 'rejected' : null);
+}
+
 export function useManualSync(): ManualSync {
   const member = useMemberData();
-  const { lastError, pendingCount } = useSyncStatus();
+  const status = useSyncStatus();
+  const error = getSyncError(status);
   const lastSync = useLastSyncText();
   const [phase, setPhase] = useState<'idle' | 'syncing' | 'succeeded' | 'failed'>('idle');
-  if (phase === 'failed' && lastError === null) setPhase('idle');
-  if (phase === 'succeeded' && pendingCount > 0) setPhase('idle');
+  if (phase === 'failed' && error === null) setPhase('idle');
+  if (phase === 'succeeded' && status.pendingCount > 0) setPhase('idle');
   useAnnouncement(phase === 'succeeded' ? 'Everything is synced' : null);
 
   async function runSync(): Promise<void> {
     setPhase('syncing');
     await member.syncNow();
-    setPhase(member.getSyncStatus().lastError === null ? 'succeeded' : 'failed');
+    setPhase(getSyncError(member.getSyncStatus()) === null ? 'succeeded' : 'failed');
   }
 
   return {
     lastSyncLabel: lastSync ? `Last sync ${lastSync.text}` : 'No sync yet',
     isSyncing: phase === 'syncing',
-    error: phase === 'failed' ? lastError : null,
+    error: phase === 'failed' ? error : null,
     startSync: () => void runSync(),
   };
 }

@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ComponentProps, ReactNode } from 'react';
-import { Chip } from '../../components';
 import type { SyncState } from '../../database/recordTypes';
+import { Chip } from './Chip';
 
 const CHIP_PROPS: Record<SyncState, ComponentProps<typeof Chip>> = {
   pending: { label: 'Pending', tone: 'warning', icon: CloudUpload },
@@ -11,6 +11,7 @@ const CHIP_PROPS: Record<SyncState, ComponentProps<typeof Chip>> = {
   failed: { label: 'Failed', tone: 'warningSolid', icon: CircleAlert },
 };
 
-export function SyncStateChip({ syncState }: { syncState: SyncState }): ReactNode {
-  return <Chip {...CHIP_PROPS[syncState]} />;
+export function SyncStateChip({ syncState, hasIcon = true }: { syncState: SyncState; hasIcon?: boolean }): ReactNode {
+  const { icon, ...chipProps } = CHIP_PROPS[syncState];
+  return <Chip {...chipProps} icon={hasIcon ? icon : undefined} />;
 }

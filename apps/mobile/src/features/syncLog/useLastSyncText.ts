@@ -1,6 +1,7 @@
 import { formatDate, formatTime, getProgramDate } from '@fitness/programs';
 import { useMemberQuery } from '../../data/hooks';
 import type { MemberData } from '../../data/MemberData';
+import { getCalendarDate } from '../history/getCalendarDate';
 
 interface LastSyncText {
   preposition: 'at' | 'on';
@@ -14,7 +15,7 @@ function getLastSyncText(member: MemberData): LastSyncText | null {
   const boundary = member.getDayBoundary();
   const date = getProgramDate(Date.parse(lastSyncedAt), boundary);
   if (date === member.getToday()) return { preposition: 'at', text: formatTime(lastSyncedAt, boundary.timeZone) };
-  return { preposition: 'on', text: formatDate(date, 'monthDay') };
+  return { preposition: 'on', text: formatDate(getCalendarDate(lastSyncedAt, boundary.timeZone), 'monthDay') };
 }
 
 /** Returns null before the first completed sync. */
