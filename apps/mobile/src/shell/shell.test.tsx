@@ -98,3 +98,9 @@ it.each([
 
   expect(screen.getByText(text)).toHaveStyle({ fontSize: expectedFontSize });
 });
+
+it('leaves room for accents above a heading', async () => {
+  await renderSignedInApp('/profile', { profile: { displayName: 'José Sample' } });
+
+  expect(screen.getByRole('heading', { name: 'José Sample' })).toHaveStyle({ paddingVertical: 2, marginVertical: -2 });
+});

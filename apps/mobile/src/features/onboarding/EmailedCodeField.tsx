@@ -31,7 +31,7 @@ export function EmailedCodeField({ onComplete }: { onComplete: () => void }): Re
         autoComplete="one-time-code"
         onChangeText={changeCode}
       />
-      {fieldState.error?.message && <FieldError message={fieldState.error.message} />}
+      {fieldState.error?.message !== undefined && <FieldError message={fieldState.error.message} />}
     </View>
   );
 }

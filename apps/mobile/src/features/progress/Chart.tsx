@@ -15,11 +15,16 @@ echarts.use(SVGRenderer);
 
 let renderCount = 0;
 
-/** echarts writes a label's font as CSS text, but react-native-svg's `style` takes only an object. */
-function replaceFontStyles(node: SVGVNode): SVGVNode {
-  if (node.tag !== 'text') return { ...node, children: node.children?.map(replaceFontStyles) };
-  const attributes = Object.entries(node.attrs).filter(([name]) => name !== 'style' && name !== 'xml:space');
-  return { ...node, attrs: { ...Object.fromEntries(attributes), ...CHART_FONT } };
+/** react-native-svg takes no CSS text as `style`, and on Android it throws for echarts' `pointer-events="visible"`. */
+const UNSUPPORTED_ATTRIBUTES = ['style', 'xml:space', 'pointer-events'];
+
+function convertToNativeNode(node: SVGVNode): SVGVNode {
+  const attributes = Object.entries(node.attrs).filter(([name]) => !UNSUPPORTED_ATTRIBUTES.includes(name));
+  return {
+    ...node,
+    attrs: { ...Object.fromEntries(attributes), ...(node.tag === 'text' && CHART_FONT) },
+    children: node.children?.map(convertToNativeNode),
+  };
 }
 
 /** Lays the chart out with echarts' DOM-free renderer and draws the result with react-native-svg. */
@@ -31,7 +36,7 @@ function renderChart(option: EChartsOption, width: number, height: number): Reac
 
   // SvgChart reads `node` only when it mounts, so each new node needs a new key.
   renderCount += 1;
-  return <SvgChart key={renderCount} node={replaceFontStyles(node)} handleGesture={false} />;
+  return <SvgChart key={renderCount} node={convertToNativeNode(node)} handleGesture={false} />;
 }
 
 interface ChartProps {

@@ -60,6 +60,14 @@ describe('charts', () => {
     expect(chart.findByProps({ handleGesture: false }).props.node).toBe(node);
   });
 
+  it('sets no pointerEvents value, which would crash on Android', async () => {
+    await renderProgress(['2027-01-12', '2027-01-13'].map((programDate) => createSampleSession({ programDate })));
+
+    const paths = layOutChart(/^Squat quality/).findAllByType(Path);
+
+    expect(new Set(paths.map(({ props }) => props.pointerEvents))).toEqual(new Set([undefined]));
+  });
+
   it('shows the quality of the selected exercise', async () => {
     await renderProgress([
       createSampleSession({ results: [{ meanQuality: 0.9 }, { exerciseId: 'gluteBridge', meanQuality: 0.7 }] }),

@@ -1,12 +1,14 @@
+import type { ThemeColors } from '@fitness/design-system';
 import { formatDate, type WeeklyAdherence } from '@fitness/programs';
 import type { EChartsOption, ScatterSeriesOption } from 'echarts';
-import { getAxisLabelStyle, type ChartColors } from './axisLabelStyle';
+import { getAxisLabelStyle } from './axisLabelStyle';
 
 const BLOCK_HEIGHT = 15;
 const ROW_HEIGHT = 19;
 const BLOCK_WIDTH_FRACTION = 0.72;
 const MIN_ROW_COUNT = 3;
 const LABEL_HEIGHT = 20;
+const FIRST_BLOCK_MARGIN = 3;
 const LAST_LABEL_OVERHANG = 10;
 // echarts' own roundRect is a square, whose corners would be stretched to the block's proportions.
 const BLOCK_SYMBOL = 'path://M4 0H25Q29 0 29 4V12Q29 16 25 16H4Q0 16 0 12V4Q0 0 4 0Z';
@@ -36,7 +38,7 @@ export function summarizeAdherence(weeks: readonly WeeklyAdherence[]): string {
 function getBlockStyle(
   week: WeeklyAdherence,
   rowIndex: number,
-  colors: ChartColors,
+  colors: ThemeColors,
 ): ScatterSeriesOption['itemStyle'] & { color: string } {
   if (rowIndex < week.adherentDayCount) return { color: colors.accent, borderColor: colors.accentText };
   if (rowIndex < week.adherentDayCount + week.missedDayCount)
@@ -46,12 +48,12 @@ function getBlockStyle(
 
 export function createAdherenceOption(
   weeks: readonly WeeklyAdherence[],
-  colors: ChartColors,
+  colors: ThemeColors,
   width: number,
 ): EChartsOption {
   const lastIndex = weeks.length - 1;
   const dateLabels = weeks.map(({ startDate }, index) =>
-    index === lastIndex ? 'This week' : formatDate(startDate, 'monthDay'),
+    index === lastIndex ? { value: 'This week', textStyle: { color: colors.text } } : formatDate(startDate, 'monthDay'),
   );
   const countLabels = weeks.map((week) =>
     countDueDays(week) > 0 ? `${week.adherentDayCount}/${countDueDays(week)}` : '–',
@@ -67,7 +69,7 @@ export function createAdherenceOption(
 
   return {
     grid: {
-      left: -LAST_LABEL_OVERHANG / 2,
+      left: -FIRST_BLOCK_MARGIN,
       right: LAST_LABEL_OVERHANG,
       top: LABEL_HEIGHT,
       bottom: LABEL_HEIGHT,

@@ -1,10 +1,8 @@
-import { TYPE_STYLES } from '@fitness/design-system';
-import { FONT_FAMILIES, type useTheme } from '../../theme';
-
-export type ChartColors = ReturnType<typeof useTheme>['colors'];
+import { TYPE_STYLES, type ThemeColors } from '@fitness/design-system';
+import { FONT_FAMILIES } from '../../theme';
 
 export const CHART_FONT = { fontFamily: FONT_FAMILIES.medium, fontSize: TYPE_STYLES.axis.fontSize };
 
-export function getAxisLabelStyle(colors: ChartColors): { color: string; fontFamily: string; fontSize: number } {
+export function getAxisLabelStyle(colors: ThemeColors): { color: string; fontFamily: string; fontSize: number } {
   return { color: colors.textSecondary, ...CHART_FONT };
 }

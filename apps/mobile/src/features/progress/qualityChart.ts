@@ -1,13 +1,14 @@
+import type { ThemeColors } from '@fitness/design-system';
 import { formatDate } from '@fitness/programs';
 import type { EChartsOption, LineSeriesOption } from 'echarts';
 import { color as chartColor } from 'echarts/core';
-import { getAxisLabelStyle, type ChartColors } from './axisLabelStyle';
+import { getAxisLabelStyle } from './axisLabelStyle';
 import type { QualityPoint } from './qualityTrends';
 
 const DEFAULT_MIN_PERCENT = 50;
 const MAX_PERCENT = 100;
 
-function createLineSeries(points: readonly QualityPoint[], colors: ChartColors): LineSeriesOption {
+function createLineSeries(points: readonly QualityPoint[], colors: ThemeColors): LineSeriesOption {
   const colorStops = [
     { offset: 0, color: chartColor.modifyAlpha(colors.accent, 0.36) },
     { offset: 1, color: chartColor.modifyAlpha(colors.accent, 0) },
@@ -28,7 +29,7 @@ function createLineSeries(points: readonly QualityPoint[], colors: ChartColors):
   };
 }
 
-export function createQualityOption(points: readonly QualityPoint[], colors: ChartColors): EChartsOption {
+export function createQualityOption(points: readonly QualityPoint[], colors: ThemeColors): EChartsOption {
   const minPercent = points.some(({ percent }) => percent < DEFAULT_MIN_PERCENT) ? 0 : DEFAULT_MIN_PERCENT;
   const labelledIndexes = [0, Math.floor(points.length / 2), points.length - 1];
   const labelStyle = getAxisLabelStyle(colors);
