@@ -33,3 +33,9 @@ it('notices a permission that was granted in the system’s settings', async () 
 
   expect(screen.queryByText(DENIED_TEXT)).toBeNull();
 });
+
+it('shows reminders as off while the system has not asked for permission', async () => {
+  await renderSignedInApp('/reminders', { localPreferences: { areRemindersEnabled: true } });
+
+  expect(await screen.findByRole('switch', { name: 'Remind me', checked: false })).toBeOnTheScreen();
+});

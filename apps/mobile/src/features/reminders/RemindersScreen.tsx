@@ -59,7 +59,7 @@ export function RemindersScreen(): ReactNode {
         <SwitchRow
           icon={Bell}
           title="Remind me"
-          subtitle={nextReminderText && !isBlocked ? `Next: ${nextReminderText}` : undefined}
+          subtitle={nextReminderText && isEnabled && !isBlocked ? `Next: ${nextReminderText}` : undefined}
           isOn={isEnabled}
           onChange={(isOn) => void setEnabled(isOn)}
         />

@@ -45,7 +45,8 @@ export function useReminderSettings(): ReminderSettings {
   }
 
   return {
-    isEnabled: areRemindersEnabled,
+    // After a restore from a backup the permission is undetermined again, and only the switch prompts for it.
+    isEnabled: areRemindersEnabled && status !== 'undetermined',
     isPermissionDenied: status === 'denied',
     hasSaveFailed,
     hasShiftSchedule: shiftSchedule !== null,

@@ -6,6 +6,7 @@ import { Card, CheckBadge, SelectionPressable, Spacer, Text } from '../../compon
 import { useIsLargeText, useTheme } from '../../theme';
 
 const PREVIEW_DAY_COUNT = 9;
+const MAX_SHORT_NAME_LENGTH = 6;
 const RADIO_SIZE = 20;
 
 function PatternPreview({ pattern }: { pattern: ShiftPattern | null }): ReactNode {
@@ -39,13 +40,14 @@ interface PatternCardProps {
 export function PatternCard({ name, description, pattern, isSelected, onPress }: PatternCardProps): ReactNode {
   const { colors, isDark } = useTheme();
   const isLargeText = useIsLargeText();
+  const gridWidth = name.length > MAX_SHORT_NAME_LENGTH ? '56%' : '30%';
   const selectedOutline = [styles.selected, { outlineColor: isDark ? colors.accent : colors.text }];
   return (
     <SelectionPressable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={{ flexBasis: isLargeText ? '100%' : '30%', flexGrow: name.length }}
+      style={{ flexBasis: isLargeText ? '100%' : gridWidth, flexGrow: 1 }}
     >
       <Card style={[styles.card, isSelected && selectedOutline]}>
         <View style={styles.header}>
@@ -69,11 +71,23 @@ export function PatternCard({ name, description, pattern, isSelected, onPress }:
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, paddingHorizontal: 11, paddingVertical: SPACING.sm, borderRadius: RADII.button },
+  card: {
+    flexGrow: 1,
+    paddingLeft: 11,
+    paddingRight: SPACING.xxs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.button,
+  },
   selected: { outlineWidth: 2, outlineStyle: 'solid', outlineOffset: -2 },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.xxs },
+  header: {
+    marginRight: 7,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xxs,
+  },
   name: { flexShrink: 1 },
   radio: { width: RADIO_SIZE, height: RADIO_SIZE, borderWidth: 1, borderRadius: RADII.full },
-  preview: { marginTop: SPACING.xs, flexDirection: 'row', gap: 3 },
+  preview: { marginRight: 7, marginTop: SPACING.xs, flexDirection: 'row', gap: 3 },
   previewDay: { flex: 1, maxWidth: 14, height: 13, borderWidth: 1, borderRadius: 3 },
 });

@@ -34,7 +34,7 @@ export function PatternPicker({
         ))}
         <PatternCard
           name="Custom"
-          description="Tap your own days"
+          description="Your own days"
           pattern={isCustom ? pattern : null}
           isSelected={isCustom}
           onPress={() => setIsCustom(true)}

@@ -1,7 +1,6 @@
 import {
   addDays,
   countDaysBetween,
-  flipShiftDate,
   formatDate,
   getMonthRange,
   getWeekRange,
@@ -30,10 +29,10 @@ interface ShiftCalendarProps {
   schedule: ShiftSchedule;
   today: IsoDate;
   mode: CalendarMode;
-  onChange: (schedule: ShiftSchedule) => void;
+  onSelectDate: (date: IsoDate) => void;
 }
 
-function CalendarDay({ date, schedule, today, mode, onChange }: ShiftCalendarProps & { date: IsoDate }): ReactNode {
+function CalendarDay({ date, schedule, today, mode, onSelectDate }: ShiftCalendarProps & { date: IsoDate }): ReactNode {
   const isShiftDay = isOnShift(schedule, date);
   const isFlipped = schedule.flippedDates.includes(date);
   const isAnchor = mode === 'anchor' && date === schedule.anchorDate;
@@ -52,7 +51,7 @@ function CalendarDay({ date, schedule, today, mode, onChange }: ShiftCalendarPro
       isToday={date === today}
       isFlipped={isFlipped}
       isDisabled={mode === 'trade' && date < today}
-      onPress={() => onChange(mode === 'anchor' ? { ...schedule, anchorDate: date } : flipShiftDate(schedule, date))}
+      onPress={() => onSelectDate(date)}
     />
   );
 }

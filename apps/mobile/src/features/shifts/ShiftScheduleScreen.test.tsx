@@ -35,6 +35,25 @@ it('saves overtime on a future day', async () => {
   expect(readSchedule(services).flippedDates).toEqual(['2027-01-15']);
 });
 
+it('keeps an overtime day on shift when the new pattern includes it', async () => {
+  await renderSchedule({ ...SAVED_SCHEDULE, flippedDates: ['2027-01-15'] });
+
+  await pressControl('radio', '48/96');
+
+  expect(screen.getByLabelText('Friday, January 15, on shift')).toBeOnTheScreen();
+});
+
+it('stays open and says so when the disk is full', async () => {
+  const services = await renderSchedule(null);
+  services.journalFiles.writeFile = () => {
+    throw new Error('No space left on device');
+  };
+
+  await pressButton('Save schedule');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/That wasn’t saved/);
+});
+
 it('allows no trade on a past day', async () => {
   await renderSchedule(SAVED_SCHEDULE);
 

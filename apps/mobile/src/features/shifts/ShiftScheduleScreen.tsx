@@ -1,3 +1,4 @@
+import { flipShiftDate, type IsoDate } from '@fitness/programs';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import {
@@ -26,6 +27,11 @@ export function ShiftScheduleScreen(): ReactNode {
   const { draft, setDraft } = form;
   const [mode, setMode] = useState<CalendarMode>(form.hasSavedSchedule ? 'trade' : 'anchor');
 
+  function selectDate(date: IsoDate): void {
+    if (mode === 'anchor') form.changeRotation({ anchorDate: date });
+    else setDraft(flipShiftDate(draft, date));
+  }
+
   return (
     <Screen
       header={<NavigationBar label="Profile" />}
@@ -37,9 +43,9 @@ export function ShiftScheduleScreen(): ReactNode {
       }
     >
       <ScreenTitle title="Shift schedule" />
-      <PatternPicker pattern={draft.pattern} onChange={(pattern) => setDraft({ ...draft, pattern })} />
+      <PatternPicker pattern={draft.pattern} onChange={(pattern) => form.changeRotation({ pattern })} />
       <SegmentedControl label="Calendar mode" options={CALENDAR_MODES} value={mode} onChange={setMode} />
-      <ShiftCalendar schedule={draft} today={form.today} mode={mode} onChange={setDraft} />
+      <ShiftCalendar schedule={draft} today={form.today} mode={mode} onSelectDate={selectDate} />
       <ShiftChangeRow hour={draft.dayStartHour} onChange={(dayStartHour) => setDraft({ ...draft, dayStartHour })} />
       <Footnote icon={Info}>
         Shifts mark your week, and decide when on-shift and off-shift exercises are due. Changes apply from today.

@@ -1,4 +1,4 @@
-import { SHIFT_PRESETS, type IsoDate, type ShiftSchedule } from '@fitness/programs';
+import { isOnShift, SHIFT_PRESETS, type IsoDate, type ShiftSchedule } from '@fitness/programs';
 import { dequal } from 'dequal';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
@@ -9,12 +9,15 @@ const DEFAULT_SHIFT_CHANGE_HOUR = 7;
 
 type FormStatus = 'editing' | 'confirmingDiscard' | 'saveFailed' | 'closed';
 
+type RotationChanges = Partial<Pick<ShiftSchedule, 'pattern' | 'anchorDate'>>;
+
 interface ScheduleForm {
   today: IsoDate;
   hasSavedSchedule: boolean;
   draft: ShiftSchedule;
   status: FormStatus;
   setDraft: (draft: ShiftSchedule) => void;
+  changeRotation: (changes: RotationChanges) => void;
   saveDraft: () => void;
   removeSchedule: () => void;
   discardDraft: () => void;
@@ -30,11 +33,20 @@ function createDefaultSchedule(today: IsoDate): ShiftSchedule {
   };
 }
 
+/** A trade inverts its day. Where the new rotation inverts that day too, the trade is dropped to keep its status. */
+function applyRotation(schedule: ShiftSchedule, changes: RotationChanges): ShiftSchedule {
+  const nextSchedule = { ...schedule, ...changes };
+  const flippedDates = schedule.flippedDates.filter(
+    (date) => isOnShift(nextSchedule, date) === isOnShift(schedule, date),
+  );
+  return { ...nextSchedule, flippedDates };
+}
+
 export function useScheduleForm(): ScheduleForm {
   const member = useMemberData();
   const today = useToday();
   const [savedSchedule] = useState(() => member.getProfile().shiftSchedule);
-  const initialDraft = savedSchedule ?? createDefaultSchedule(today);
+  const [initialDraft] = useState(savedSchedule ?? createDefaultSchedule(today));
   const [draft, setDraft] = useState(initialDraft);
   const [status, setStatus] = useState<FormStatus>('editing');
 
@@ -55,8 +67,8 @@ export function useScheduleForm(): ScheduleForm {
     draft,
     status,
     setDraft,
-    // Past days keep the schedule that they had, so their trades need not be carried forward.
-    saveDraft: () => saveSchedule({ ...draft, flippedDates: draft.flippedDates.filter((date) => date >= today) }),
+    changeRotation: (changes) => setDraft(applyRotation(draft, changes)),
+    saveDraft: () => saveSchedule(draft),
     removeSchedule: () => saveSchedule(null),
     discardDraft: () => setStatus('closed'),
     resumeEditing: () => setStatus('editing'),
