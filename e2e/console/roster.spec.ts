@@ -54,6 +54,17 @@ test('going back restores the filter and the order', async ({ page, server, clin
   await expect(getRosterNames(page)).toHaveText(['Riley Sample', 'Alex Sample']);
 });
 
+test('editing one field keeps a concurrent change to another', async ({ page, member }) => {
+  await page.goto(`/console/members/${member.id}`);
+  await clickButton(page, 'Edit details');
+  await expect(await page.request.patch(`/staff/members/${member.id}`, { data: { station: '9' } })).toBeOK();
+
+  await page.getByLabel('Employee ID').fill('00417');
+  await submitDialog(page, 'Save');
+
+  await expect(page.getByText('Station 9 · ID 00417')).toBeVisible();
+});
+
 test('a deactivated member leaves the roster', async ({ page, member }) => {
   await page.goto('/console/members');
   await clickLink(page, member.name);

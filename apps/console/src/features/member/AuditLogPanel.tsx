@@ -1,6 +1,6 @@
 import type { AuditEntry } from '@fitness/api-contract/staff';
 import { keepPreviousData } from '@tanstack/react-query';
-import { Download, Eye } from 'lucide-react';
+import { Download, Eye, List } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { api } from '../../api/api';
 import type { Column } from '../../components/DataTable';
@@ -13,6 +13,7 @@ import { useDateFormats } from '../../formatting/useDateFormats';
 const PAGE_SIZE = 10;
 
 const ACTION_CHIPS: Record<AuditEntry['action'], StatusChipProps> = {
+  list: { label: 'Seen in a list', icon: List },
   view: { label: 'Viewed', icon: Eye },
   export: { label: 'Exported', icon: Download },
 };

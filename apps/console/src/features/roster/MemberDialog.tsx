@@ -24,8 +24,10 @@ export function MemberDialog({ member, onClose }: { member?: MemberSummary; onCl
   const updateMember = api.useMutation('patch', '/staff/members/{memberId}', { onSuccess: onClose });
 
   function saveMember(body: MemberInput): void {
-    if (member) updateMember.mutate({ params: { path: { memberId: member.id } }, body });
-    else createMember.mutate({ body });
+    if (!member) return createMember.mutate({ body });
+    // Sending an unchanged field would revert another clinician's change to it.
+    const changedFields = Object.fromEntries(Object.entries(body).filter(([field]) => form.isDirty(field)));
+    updateMember.mutate({ params: { path: { memberId: member.id } }, body: changedFields });
   }
 
   return (

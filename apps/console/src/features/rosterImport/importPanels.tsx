@@ -14,8 +14,17 @@ const ACTION_CHIPS: Record<RosterImportRow['action'], StatusChipProps> = {
   confirm: { label: 'Same name', tone: 'warning', icon: CircleHelp },
 };
 
+function NameCell({ member, action, candidates: [match] }: RosterImportRow): ReactNode {
+  return (
+    <>
+      <strong>{member.name}</strong>
+      {action === 'update' && match && match.name !== member.name && <div>Was {match.name}</div>}
+    </>
+  );
+}
+
 const ROW_COLUMNS: Column<RosterImportRow>[] = [
-  { header: 'Name', renderCell: ({ member }) => <strong>{member.name}</strong> },
+  { header: 'Name', renderCell: (row) => <NameCell {...row} /> },
   { header: 'Employee ID', visibleFrom: 'sm', renderCell: ({ member }) => member.employeeId ?? '–' },
   { header: 'Station', visibleFrom: 'sm', renderCell: ({ member }) => member.station ?? '–' },
   { header: 'Shift', visibleFrom: 'sm', renderCell: ({ member }) => member.shift ?? '–' },

@@ -6,7 +6,7 @@ import {
 } from '@fitness/api-contract/staff';
 import { Textarea } from '@mantine/core';
 import { schemaResolver, useForm } from '@mantine/form';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { api } from '../../api/api';
 import { useCurrentStaff } from '../../api/CurrentStaffContext';
 import { DateInput } from '../../components/DateInput';
@@ -23,6 +23,7 @@ interface ScreeningDialogProps {
 
 export function ScreeningDialog({ memberId, screening, onClose }: ScreeningDialogProps): ReactNode {
   const { today } = useCurrentStaff();
+  const [baseVersion] = useState(screening?.version ?? 0);
   const form = useForm({
     initialValues: {
       date: screening?.date ?? today,
@@ -37,7 +38,11 @@ export function ScreeningDialog({ memberId, screening, onClose }: ScreeningDialo
   });
 
   function saveScreening(body: ScreeningInput): void {
-    if (screening) updateScreening.mutate({ params: { path: { memberId, screeningId: screening.id } }, body });
+    if (screening)
+      updateScreening.mutate({
+        params: { path: { memberId, screeningId: screening.id } },
+        body: { ...body, baseVersion },
+      });
     else createScreening.mutate({ params: { path: { memberId } }, body });
   }
 
