@@ -5,3 +5,4 @@ export * from './plan';
 export * from './reminders/planReminders';
 export * from './session';
 export * from './shifts';
+export * from './texts';

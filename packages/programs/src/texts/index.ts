@@ -1,0 +1,3 @@
+export * from './daysOfWeek';
+export * from './formatCount';
+export * from './sessionOutcome';
