@@ -1,4 +1,4 @@
-import { beforeEach, expect, it, jest } from '@jest/globals';
+import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { act, render, screen } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
 import { loadTensorflowModel } from 'react-native-fast-tflite';
@@ -21,8 +21,8 @@ jest.mock('react-native-vision-camera', () => ({
 const DELEGATE = Platform.select({ ios: 'core-ml', android: 'android-gpu' });
 const EMPTY_DETECTION = [new Float32Array(2254 * 12).buffer, new Float32Array(2254).fill(-10).buffer];
 const MODEL = { run: async () => [], runSync: () => EMPTY_DETECTION };
+const TIMESTAMP_UNITS_PER_SECOND = Platform.select({ ios: 1, android: 1e9 });
 const FRAME = {
-  timestamp: Platform.select({ ios: 2, android: 2e9 }),
   width: 3,
   height: 4,
   bytesPerRow: 12,
@@ -45,8 +45,8 @@ function getFrameProcessor() {
   return useFrameOutput.mock.lastCall[0].onFrame;
 }
 
-function deliverFrame() {
-  return act(async () => getFrameProcessor()(FRAME));
+function deliverFrame(timestampSeconds = 0) {
+  return act(async () => getFrameProcessor()({ ...FRAME, timestamp: timestampSeconds * TIMESTAMP_UNITS_PER_SECOND }));
 }
 
 beforeEach(() => {
@@ -58,7 +58,7 @@ beforeEach(() => {
 it('reports an analysed frame with its timestamp in milliseconds', async () => {
   const { onPose } = await renderCamera();
 
-  await deliverFrame();
+  await deliverFrame(2);
 
   expect(onPose.mock.calls).toEqual([[{ timestampMs: 2000, frameWidth: 3, frameHeight: 4, landmarks: null }]]);
 });
@@ -144,4 +144,51 @@ it('falls back to the CPU when the delegate loads but cannot run', async () => {
     [{ url: 'file:///landmark' }, [DELEGATE]],
     [{ url: 'file:///landmark' }, []],
   ]);
+});
+
+describe('frame timeout', () => {
+  beforeEach(() => {
+    jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+
+  it('reports a camera that stops delivering frames', async () => {
+    const { onError } = await renderCamera();
+    await deliverFrame();
+
+    jest.advanceTimersByTime(10_000);
+
+    expect(onError.mock.calls).toEqual([['cameraFailed']]);
+  });
+
+  it('does not expire while frames arrive', async () => {
+    const { onError } = await renderCamera();
+
+    for (let second = 0; second < 20; second++) {
+      await deliverFrame(second);
+      jest.advanceTimersByTime(1000);
+    }
+
+    expect(onError).not.toHaveBeenCalled();
+  });
+
+  it('does not expire while the camera is inactive', async () => {
+    const { onError } = await renderCamera({ isActive: false });
+
+    jest.advanceTimersByTime(20_000);
+
+    expect(onError).not.toHaveBeenCalled();
+  });
+
+  it('does not expire while the models load', async () => {
+    loadTensorflowModel.mockReturnValue(new Promise(() => {}));
+    const { onError } = await renderCamera();
+
+    jest.advanceTimersByTime(20_000);
+
+    expect(onError).not.toHaveBeenCalled();
+  });
 });

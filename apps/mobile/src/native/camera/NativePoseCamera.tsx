@@ -1,4 +1,3 @@
-import type { PoseFrame } from '@fitness/pose-estimation';
 import type { ComponentType, ReactElement } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Camera } from 'react-native-vision-camera';
@@ -25,13 +24,8 @@ function NativePoseCamera({
     onError(error);
   }
 
-  // A frame that was being analysed when the camera stopped arrives afterwards.
-  function reportPose(poseFrame: PoseFrame): void {
-    if (isActive) onPose(poseFrame);
-  }
-
   const device = useDefaultDevice(facing, reportError);
-  const frameOutput = usePoseFrameOutput(loadModels, reportPose, reportError);
+  const frameOutput = usePoseFrameOutput(loadModels, isActive, onPose, reportError);
   const { width, height } = useWindowDimensions();
   if (!device) return null;
 

@@ -5,6 +5,7 @@ import { CommonResolutions, useFrameOutput, type CameraFrameOutput } from 'react
 import { scheduleOnRN } from 'react-native-worklets';
 import { createFrameProcessor, type ErrorReporter, type FrameProcessor } from './frameProcessor';
 import type { PoseModelLoader } from './poseModelLoader';
+import { useFrameTimeout } from './useFrameTimeout';
 
 /** Frames are dropped by design while the model runs. Without a handler, VisionCamera logs a warning for each. */
 function ignoreDroppedFrame(): void {}
@@ -12,11 +13,17 @@ function ignoreDroppedFrame(): void {}
 /** Returns a camera output that analyses frames once the models have loaded. Callbacks run on the React Native thread. */
 export function usePoseFrameOutput(
   loadModels: PoseModelLoader,
+  isActive: boolean,
   onPose: (poseFrame: PoseFrame) => void,
   onError: ErrorReporter,
 ): CameraFrameOutput {
   const [frameProcessor, setFrameProcessor] = useState<FrameProcessor>();
-  const reportPose = useEffectEvent(onPose);
+  const recordFrame = useFrameTimeout(isActive && frameProcessor !== undefined, onError);
+  const reportPose = useEffectEvent((poseFrame: PoseFrame) => {
+    recordFrame();
+    // A frame that was being analysed when the camera stopped arrives afterwards.
+    if (isActive) onPose(poseFrame);
+  });
   const reportError = useEffectEvent(onError);
 
   // The processor is created once per mount, because a new one would lose the tracked body.
