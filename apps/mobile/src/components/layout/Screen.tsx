@@ -19,7 +19,7 @@ interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Enables pull to refresh. The indicator shows until the promise settles. */
   onRefresh?: () => Promise<unknown>;
-  /** False for content that scrolls by itself, such as a virtualized list. */
+  /** False for content that scrolls and pads itself, such as a virtualized list. */
   isScrollable?: boolean;
 }
 
@@ -58,7 +58,7 @@ export function Screen({ header, hero, footer, onRefresh, isScrollable = true, c
             {isFooterInContent && footerView}
           </ScreenScrollView>
         ) : (
-          <View style={[bodyStyle, styles.fill]}>{children}</View>
+          children
         )}
         {!isFooterInContent && footerView}
       </View>

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { ActivityCard, Button, Figure } from '../../components';
+import { useIsLargeText } from '../../theme';
 import type { OpenTask } from './loadAssessments';
 
 interface TaskCardProps {
@@ -14,6 +15,7 @@ interface TaskCardProps {
 }
 
 export function TaskCard({ task: { id, type, dueDate }, today, isPrimary }: TaskCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const isOverdue = dueDate < today;
   const dueText = dueDate === today ? 'today' : formatDate(dueDate, 'weekdayMonthDay');
   return (
@@ -27,7 +29,8 @@ export function TaskCard({ task: { id, type, dueDate }, today, isPrimary }: Task
       illustration={<Figure pose={getThumbnailPose(type)} />}
       footer={
         <Button
-          label="Start re-check"
+          label={isLargeText ? 'Start' : 'Start re-check'}
+          aria-label="Start re-check"
           variant={isPrimary ? 'primary' : 'secondary'}
           icon={Play}
           isIconFilled

@@ -17,11 +17,11 @@ export function formatDegrees(degrees: number | null): string {
   return degrees === null ? '–' : `${degrees}°`;
 }
 
-/** Returns "104°", "L 34° R 38°" or, for a type with two ranges, "L 34°/41° R 38°/44°". */
-export function summarizeRanges(record: AssessmentRecord): string {
+/** Returns "104°" or "L 34° R 38°". */
+export function summarizeRange(record: AssessmentRecord, rangeId: RangeId): string {
   const sideSummaries = listMeasuredSides(record.type).map((side) => {
-    const values = record.type.rangeIds.map((rangeId) => formatDegrees(findDegrees(record, rangeId, side))).join('/');
-    return side ? `${SIDE_LABELS[side].charAt(0)}\u00A0${values}` : values;
+    const degreesText = formatDegrees(findDegrees(record, rangeId, side));
+    return side ? `${SIDE_LABELS[side].charAt(0)}\u00A0${degreesText}` : degreesText;
   });
   return sideSummaries.join(' ');
 }

@@ -18,7 +18,7 @@ export function SessionHistoryCard({ session, today, timeZone }: SessionHistoryC
   const repsVerified = sumCounts(session.results.map((result) => result.repsVerified));
   const repsPrescribed = sumCounts(session.results.map((result) => result.repsPrescribed));
   return (
-    <RowGroup>
+    <RowGroup style={styles.card}>
       <Row
         leading={
           <ProgressRing fraction={repsVerified / Math.max(repsPrescribed, 1)} size={52} strokeWidth={5}>
@@ -41,5 +41,6 @@ export function SessionHistoryCard({ session, today, timeZone }: SessionHistoryC
 }
 
 const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.xxs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
 });

@@ -1,6 +1,7 @@
-import { SPACING } from '@fitness/design-system';
+import { SCREEN_GUTTER, SPACING } from '@fitness/design-system';
 import { useCallback, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NavigationBar, Screen, ScreenTitle, Text } from '../../components';
 import { useMemberQuery } from '../../data/hooks';
 import type { MemberData } from '../../data/MemberData';
@@ -10,6 +11,7 @@ import { SessionHistoryCard } from './SessionHistoryCard';
 const PAGE_SIZE = 30;
 
 export function SessionHistoryScreen(): ReactNode {
+  const insets = useSafeAreaInsets();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const loadHistory = useCallback(
     (member: MemberData) => ({
@@ -33,13 +35,12 @@ export function SessionHistoryScreen(): ReactNode {
             <Text color="textSecondary">Each session you finish will be listed here.</Text>
           </HistoryPlaceholder>
         }
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[styles.list, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.xs },
+  list: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.sm, gap: SPACING.sm },
 });

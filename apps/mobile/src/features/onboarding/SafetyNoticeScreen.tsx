@@ -5,7 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Button,
   CheckboxRow,
@@ -20,6 +20,8 @@ import {
 } from '../../components';
 import { useAccount, useMemberData, useProfile } from '../../data/hooks';
 import { useIsLargeText } from '../../theme';
+
+const MIN_REGULAR_WINDOW_HEIGHT = 740;
 
 interface SafetyStatement {
   icon: LucideIcon;
@@ -52,14 +54,18 @@ const STATEMENTS: readonly SafetyStatement[] = [
 
 function StatementRow({ icon, color, title, description }: SafetyStatement): ReactNode {
   const isLargeText = useIsLargeText();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
-    <View accessible style={[styles.statement, !isLargeText && styles.inlineStatement]}>
+    <View
+      accessible
+      style={[styles.statement, !isLargeText && styles.inlineStatement, isCompact && styles.compactStatement]}
+    >
       <IconTile icon={icon} color={color} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" size={17}>
+        <Text variant="bodyStrong" size={isCompact ? 16 : 17}>
           {title}
         </Text>
-        <Text size={15} color="textSecondary">
+        <Text size={isCompact ? 14 : 15} color="textSecondary">
           {description}
         </Text>
       </View>
@@ -83,9 +89,6 @@ export function SafetyNoticeScreen(): ReactNode {
       footer={
         <>
           {hasSaveFailed && <SaveFailureNotice />}
-          <RowGroup style={styles.checkbox}>
-            <CheckboxRow title="I have read and understand this notice" isChecked={isChecked} onChange={setIsChecked} />
-          </RowGroup>
           <Button
             label="Accept and continue"
             isDisabled={!isChecked}
@@ -102,6 +105,10 @@ export function SafetyNoticeScreen(): ReactNode {
         {STATEMENTS.map((statement) => (
           <StatementRow key={statement.title} {...statement} />
         ))}
+      </RowGroup>
+      {/* The checkbox scrolls with the statements, so the member reaches it only after the last of them. */}
+      <RowGroup style={styles.checkbox}>
+        <CheckboxRow title="I have read and understand this notice" isChecked={isChecked} onChange={setIsChecked} />
       </RowGroup>
       <Sheet
         isVisible={isSignOutVisible}
@@ -123,6 +130,7 @@ export function SafetyNoticeScreen(): ReactNode {
 const styles = StyleSheet.create({
   statement: { paddingVertical: 14, columnGap: 14, rowGap: SPACING.xs },
   inlineStatement: { flexDirection: 'row' },
-  checkbox: { marginBottom: SPACING.xxs },
+  compactStatement: { paddingVertical: 10 },
+  checkbox: { marginTop: 'auto' },
   texts: { flexShrink: 1, gap: 2 },
 });

@@ -2,11 +2,15 @@ import { SCREEN_GUTTER, SPACING } from '@fitness/design-system';
 import { getExercise, getThumbnailPose } from '@fitness/exercises';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Figure, Stripe, Text, Wordmark } from '../../components';
 import { useIsLargeText } from '../../theme';
 
-const MIN_REGULAR_WINDOW_HEIGHT = 780;
-const REGULAR_WINDOW_WIDTH = 390;
+const REGULAR_WIDTH = 390;
+const REGULAR_HEIGHT = 337;
+const MIN_REGULAR_SCALE = 0.75;
+/** The stripe, the form with a failure notice, and the footer. */
+const HEIGHT_BELOW_HERO = 426;
 
 interface HeroLayout {
   height: number;
@@ -15,10 +19,10 @@ interface HeroLayout {
   scale: number;
 }
 
-function calculateLayout(windowWidth: number, windowHeight: number): HeroLayout {
-  if (windowHeight < MIN_REGULAR_WINDOW_HEIGHT) return { height: 188, headlineTop: 10, scale: 0.7 };
-  const scale = Math.min(1, windowWidth / REGULAR_WINDOW_WIDTH);
-  return { height: 337 * scale, headlineTop: 32 * scale, scale };
+function calculateLayout(maxWidth: number, maxHeight: number): HeroLayout {
+  const scale = Math.min(1, maxWidth / REGULAR_WIDTH, maxHeight / REGULAR_HEIGHT);
+  if (scale < MIN_REGULAR_SCALE) return { height: 188, headlineTop: 10, scale: 0.7 };
+  return { height: REGULAR_HEIGHT * scale, headlineTop: 32 * scale, scale };
 }
 
 const HERO_POSE = getThumbnailPose(getExercise('splitSquat'));
@@ -26,7 +30,9 @@ const HERO_POSE = getThumbnailPose(getExercise('splitSquat'));
 export function WelcomeHero(): ReactNode {
   const isLargeText = useIsLargeText();
   const dimensions = useWindowDimensions();
-  const { height, headlineTop, scale } = calculateLayout(dimensions.width, dimensions.height);
+  const insets = useSafeAreaInsets();
+  const safeHeight = dimensions.height - insets.top - Math.max(insets.bottom, SPACING.md);
+  const { height, headlineTop, scale } = calculateLayout(dimensions.width, safeHeight - HEIGHT_BELOW_HERO);
   const fontSize = 54 * scale;
   const lineHeight = 50 * scale;
   return (
