@@ -1,10 +1,11 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/findChromium';
+import { TEST_WORKER_COUNT } from './dev/testWorkerCount';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: '100%',
+  workers: TEST_WORKER_COUNT,
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,
