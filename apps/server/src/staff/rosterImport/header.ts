@@ -28,10 +28,10 @@ function hasAmbiguousName(header: Header): boolean {
   return !hasSplitName(header) && AMBIGUOUS_NAME_HEADINGS.includes(normalizeHeading(nameHeading));
 }
 
-/** Whether the only known heading is more likely a rank, as in "Alex Sample, Firefighter, 4". */
-function isMemberRow(header: Header): boolean {
+/** An ambiguous name does not count beside unknown text, as in the member's row "Alex Sample, Firefighter, 4". */
+function countCertainHeadings(header: Header): number {
   const hasUnknownText = listIgnoredHeadings(header).some((heading) => normalizeHeading(heading) !== 'rank');
-  return hasAmbiguousName(header) && header.columnIndexes.size === 1 && hasUnknownText;
+  return header.columnIndexes.size - (hasAmbiguousName(header) && hasUnknownText ? 1 : 0);
 }
 
 /** Whether the row holds an export's details as labels with values, as in "Name:, Roster, Station:, All". */
@@ -47,8 +47,12 @@ export function findHeader(rows: string[][]): Header | undefined {
     .slice(0, HEADER_SEARCH_ROW_COUNT)
     .map((headings, rowIndex) => ({ rowIndex, headings, columnIndexes: mapColumns(headings) }))
     .filter((header) => header.columnIndexes.has('name') || hasSplitName(header))
-    .filter((header) => !isMemberRow(header) && !isLabelRow(header));
-  return orderBy(candidates, [(header) => header.columnIndexes.size, hasAmbiguousName], ['desc', 'asc'])[0];
+    .filter((header) => countCertainHeadings(header) > 0 && !isLabelRow(header));
+  return orderBy(
+    candidates,
+    [countCertainHeadings, hasAmbiguousName, (header) => header.columnIndexes.size],
+    ['desc', 'asc', 'desc'],
+  )[0];
 }
 
 /** Returns a heading that is imported and appears twice, which makes the source column ambiguous. */
@@ -66,9 +70,9 @@ export function listIgnoredHeadings({ headings, columnIndexes }: Header): string
   return headings.filter((heading, index) => heading !== '' && !importedIndexes.includes(index));
 }
 
-/** One known heading is not enough, since "Firefighter" is also a rank. */
 export function isHeaderRow(cells: string[]): boolean {
-  return (findHeader([cells])?.columnIndexes.size ?? 0) > 1;
+  const header = findHeader([cells]);
+  return header !== undefined && countCertainHeadings(header) > 1;
 }
 
 /** Paged exports repeat the header above each page. */

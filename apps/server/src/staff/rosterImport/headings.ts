@@ -1,5 +1,5 @@
-/** Name headings that are also values of a rank or type column. */
-export const AMBIGUOUS_NAME_HEADINGS = ['member', 'employee', 'firefighter'];
+/** Name headings that are also titles, or values of a rank column. */
+export const AMBIGUOUS_NAME_HEADINGS = ['member', 'employee', 'firefighter', 'personnel'];
 
 /** Accepted headings per field, in the form that `normalizeHeading` returns. Earlier entries take precedence. */
 export const HEADINGS = {
@@ -15,7 +15,6 @@ export const HEADINGS = {
     'legalname',
     'lastfirst',
     'lastnamefirstname',
-    'personnel',
     ...AMBIGUOUS_NAME_HEADINGS,
   ],
   firstName: [

@@ -84,6 +84,12 @@ describe('CSV', () => {
     await expect(parseCsv('Alex Sample,Firefighter,4\nRiley Demo,Captain,7')).rejects.toThrow('No header row');
   });
 
+  it('reads a member whose rank and schedule are both known headings', async () => {
+    const { entries } = await parseCsv('Name,Rank,Schedule\nAlex Sample,Firefighter,Shift');
+
+    expect(entries).toMatchObject([{ member: { name: 'Alex Sample' } }]);
+  });
+
   it('reports the columns that it ignores', async () => {
     expect((await parseCsv('Rank,Name\nCaptain,Alex Sample')).ignoredColumns).toEqual(['Rank']);
   });
@@ -91,7 +97,7 @@ describe('CSV', () => {
   it.each([
     [',00124,4,B,', 'The name is missing'],
     ['Riley Demo,00123,4,B,', 'Row 2 has the same employee ID'],
-    ['Riley Demo,00124,4,B,riley', 'The email must be an email address'],
+    ['Riley Demo,00124,4,B,riley', 'The value in the email column must be an email address'],
     ['Demo, Riley,00124,4,B,riley@example.org', 'more values than the header has columns'],
     ['Riley Demo,1.23457E+11,4,B,', 'The employee ID 1.23457E+11 was reformatted as a number'],
     ['Riley Demo,"1,234",4,B,', 'The employee ID 1,234 was reformatted as a number'],
@@ -155,7 +161,7 @@ it.each([
   ['is empty', Buffer.alloc(0)],
   ['no members below its header', Buffer.from(HEADER)],
   ['No header row has a name column', Buffer.from(ROW)],
-  ['Two columns are headed "Name"', Buffer.from('Name,Name\nAlex,Sample')],
+  ['Two columns have a heading like "Name"', Buffer.from('Name,Name\nAlex,Sample')],
   ['Row 2 has a misplaced quotation mark', Buffer.from('Name\n"Alex Sample\nRiley Demo')],
   ['Row 4 starts a second table', Buffer.from('Name,Station\nAlex Sample,4\n\nName,Station,Shift\nRiley Demo,7,A')],
   ['The header continues in row 2', Buffer.from('Name,,Station\nFirst,Last,\nAlex,Sample,4')],

@@ -89,7 +89,7 @@ function selectTable(worksheets: Worksheet[]): Worksheet & { header: Header } {
   }
   const duplicateHeading = findDuplicateHeading(table.header);
   if (duplicateHeading) {
-    throw new RosterFileError(`Two columns are headed "${duplicateHeading}". Rename or remove one.`);
+    throw new RosterFileError(`Two columns have a heading like "${duplicateHeading}". Rename or remove one.`);
   }
   return table;
 }

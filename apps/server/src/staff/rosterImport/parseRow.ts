@@ -10,7 +10,7 @@ const FIELD_LABELS: Record<string, string> = {
   employeeId: 'employee ID',
   station: 'station',
   shift: 'shift',
-  email: 'email',
+  email: 'value in the email column',
 };
 
 const EMPTY_MARKER = /^(?:|[-–—]+|n\/a|nan|none|null)$/i;
