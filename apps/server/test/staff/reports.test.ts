@@ -144,6 +144,20 @@ describe("the chief's report", () => {
     expect((await getReport()).weeks.at(-1)).toMatchObject({ participation: 1, adherence: 1 });
   });
 
+  it.each([
+    ['2027-01-18T06:59:00-08:00', '2027-01-10'],
+    ['2027-01-18T07:00:00-08:00', '2027-01-17'],
+  ])("waits for the end of a member's Sunday shift: at %s it ends on %s", async (instant, expectedEndDate) => {
+    const [{ phone }] = await createMembers(1);
+    await phone.patch('/me', {
+      scheduleActivations: [{ effectiveDate: '2027-01-13', schedule: { ...SAMPLE_SCHEDULE, dayStartHour: 7 } }],
+    });
+
+    context.clock.setEpochMs(Date.parse(instant));
+
+    expect((await getReport()).weeks.at(-1).endDate).toBe(expectedEndDate);
+  });
+
   it('adds a week once it has finished, without any new upload', async () => {
     await createMembers(10);
     await getReport();

@@ -9,7 +9,10 @@ import { inviteSchema } from './invites';
 import { memberSummarySchema } from './members';
 import { pageNumberQuerySchema, totalCountSchema } from './paging';
 
-/** A member has the first status that applies. `notInvited` includes a member whose code has expired. */
+/**
+ * A member has the first status that applies. `notInvited` includes a member whose code has expired. A reviewed
+ * `inactive` item still takes the place of `onTrack`.
+ */
 export const MEMBER_STATUSES = [
   'deactivated',
   ...ATTENTION_KINDS,
@@ -21,7 +24,10 @@ export const MEMBER_STATUSES = [
 ] as const;
 export type MemberStatus = (typeof MEMBER_STATUSES)[number];
 
-/** Every group but `deactivated` holds active members only. `notInvited` has neither access nor a usable code. */
+/**
+ * Every group but `deactivated` holds active members only. `notInvited` has neither access nor a usable code, and
+ * excludes a member whose code was revoked.
+ */
 export const ROSTER_GROUPS = [
   'active',
   'needsAttention',

@@ -26,6 +26,7 @@ export const activitySummaries = pgTable(
     missedDayCount: integer().notNull(),
     meanQuality: doublePrecision(),
     lastSessionDate: date(),
+    /** Stays set after a review. */
     inactiveSinceDate: date(),
     rejectedReps: jsonb().$type<RejectedReps>(),
     qualityTrend: jsonb().$type<number[]>().notNull(),

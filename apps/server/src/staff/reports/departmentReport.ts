@@ -1,8 +1,8 @@
 import { MIN_REPORT_MEMBER_COUNT, type DepartmentReport, type ReportWeek } from '@fitness/api-contract/staff';
 import { addDays, DAYS_PER_WEEK, getWeekRange, type DateRange, type IsoDate } from '@fitness/programs';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, min, sql } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
-import { members, weeklyActivity } from '../../database/schema';
+import { activitySummaries, members, weeklyActivity } from '../../database/schema';
 import type { StaffContext } from '../StaffContext';
 import { refreshSummaries, REPORT_WEEK_COUNT } from '../summaries/summaryService';
 import { aggregateAdherence, countWhere } from './aggregates';
@@ -16,6 +16,16 @@ interface WeekTotals {
   dueMemberCount: number;
   trainedMemberCount: number;
   adherence: number | null;
+}
+
+/** A week is finished once it has ended for every member, which on a shift schedule is at Monday's shift change. */
+async function getEarliestOpenDate({ database, departmentId, today }: StaffContext): Promise<IsoDate> {
+  const [earliest] = await database
+    .select({ date: min(activitySummaries.date) })
+    .from(activitySummaries)
+    .innerJoin(members, eq(members.id, activitySummaries.memberId))
+    .where(and(eq(members.departmentId, departmentId), lt(activitySummaries.date, today)));
+  return earliest?.date ?? today;
 }
 
 function listWeekTotals({ database, departmentId }: StaffContext, weeks: DateRange[]): Promise<WeekTotals[]> {
@@ -52,8 +62,9 @@ function createReportWeek(week: DateRange, totals: WeekTotals | undefined): Repo
 
 export async function getDepartmentReport(context: StaffContext): Promise<DepartmentReport> {
   await refreshSummaries(context);
+  const openDate = await getEarliestOpenDate(context);
   const weeks = Array.from({ length: REPORT_WEEK_COUNT }, (_, weekIndex) =>
-    getWeekRange(addDays(context.today, (weekIndex - REPORT_WEEK_COUNT) * DAYS_PER_WEEK)),
+    getWeekRange(addDays(openDate, (weekIndex - REPORT_WEEK_COUNT) * DAYS_PER_WEEK)),
   );
   const totalsByStartDate = keyBy(await listWeekTotals(context, weeks), (totals) => totals.startDate);
   return {
