@@ -171,6 +171,29 @@ describe('invite codes', () => {
     expect(await issueInvites(member)).toMatchObject({ invites: [], skipped: [{ reason: 'Already signed up' }] });
   });
 
+  describe.each([
+    ['an unused', async () => createTestInvite(context, await clinician.createMember())],
+    ['a redeemed', async () => (await clinician.createTrainingMember()).invite],
+  ])('after %s code is revoked', (_, createInvite) => {
+    beforeEach(async () => {
+      await clinician.post(`/staff/invites/${(await createInvite()).id}/revoke`);
+    });
+
+    it('gives the member the revoked status', async () => {
+      expect(await listRosterValues('status')).toEqual(['revoked']);
+    });
+
+    it('excludes the member from the notInvited group', async () => {
+      expect(await clinician.getJson('/staff/member-options?group=notInvited')).toEqual([]);
+    });
+
+    it('skips the member when codes are issued', async () => {
+      const result = await issueInvites(...(await clinician.getJson('/staff/member-options')));
+
+      expect(result).toMatchObject({ invites: [], skipped: [{ reason: expect.stringContaining('revoked') }] });
+    });
+  });
+
   it('signs the phone out when its code is revoked', async () => {
     const { invite, phone } = await clinician.createTrainingMember();
 

@@ -1,4 +1,4 @@
-import type { MemberRecord, Screening, Template } from '@fitness/api-contract/staff';
+import type { InviteStatus, MemberRecord, Screening, Template } from '@fitness/api-contract/staff';
 import { Button, SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -21,6 +21,13 @@ interface StepProps {
 }
 
 const MAX_SUGGESTION_COUNT = 4;
+
+const INVITE_STATUS_TEXTS: Record<InviteStatus, string> = {
+  issued: 'is waiting to be used',
+  redeemed: 'has been used',
+  expired: 'has expired',
+  revoked: 'was revoked',
+};
 
 function ScreeningStep({ member, screening }: StepProps): ReactNode {
   const isCurrent = !screening && !member.program;
@@ -84,13 +91,14 @@ function ProgramStep({
 }
 
 function InviteStep({ member }: { member: MemberRecord }): ReactNode {
-  const invite = member.invite && isInviteInForce(member.invite) ? member.invite : null;
-  const isCurrent = member.program !== null && !invite;
+  const { invite } = member;
+  const isDone = invite !== null && isInviteInForce(invite);
+  const isCurrent = member.program !== null && !isDone;
   const description = invite
-    ? `Code ${formatInviteCode(invite.code)} ${invite.status === 'issued' ? 'is waiting to be used' : 'has been used'}.`
+    ? `Code ${formatInviteCode(invite.code)} ${INVITE_STATUS_TEXTS[invite.status]}.`
     : 'Print a card with the code that opens the app.';
   return (
-    <SetupStep stepNumber={3} title="Invite" description={description} isDone={invite !== null} isCurrent={isCurrent}>
+    <SetupStep stepNumber={3} title="Invite" description={description} isDone={isDone} isCurrent={isCurrent}>
       {invite ? (
         <InviteActions invite={invite} />
       ) : (

@@ -12,7 +12,7 @@ import { runWithDepartmentLock } from '../departmentLock';
 import { partitionMembers } from '../members/bulkSelection';
 import { requireMember, requireMembers, selectMemberIds } from '../members/memberQueries';
 import { requireRow } from '../requireRow';
-import { hasAccess, hasOpenInvite } from '../roster/rosterExpressions';
+import { hasAccess, hasOpenInvite, isRevoked } from '../roster/rosterExpressions';
 import { ROWS_PER_STATEMENT } from '../sqlFragments';
 import type { StaffContext } from '../StaffContext';
 import { requireInvite, selectInvites } from './inviteQueries';
@@ -60,9 +60,11 @@ export async function issueInvites(context: StaffContext, memberIds: string[]): 
     // A sign-up turns an open invite into access. Reading in this order finds such a member in at least one set.
     const idsWithOpenInvite = await selectMemberIds(transaction, memberIds, hasOpenInvite(context.now));
     const idsWithAccess = await selectMemberIds(transaction, memberIds, hasAccess);
-    const { eligible, skipped } = partitionMembers(selectedMembers, ({ id }) =>
-      idsWithAccess.has(id) ? 'Already signed up' : null,
-    );
+    const revokedIds = await selectMemberIds(transaction, memberIds, isRevoked);
+    const { eligible, skipped } = partitionMembers(selectedMembers, ({ id }) => {
+      if (revokedIds.has(id)) return 'Access was revoked. Reissue their code to restore it';
+      return idsWithAccess.has(id) ? 'Already signed up' : null;
+    });
     const eligibleIds = eligible.map((member) => member.id);
     const idsWithoutInvite = eligibleIds.filter((id) => !idsWithOpenInvite.has(id));
     await replaceInvites(transaction, context, idsWithoutInvite);

@@ -9,6 +9,10 @@ export const hasAccess = sql<boolean>`exists (
   select from accounts join invites on invites.id = accounts.invite_id
   where accounts.member_id = members.id and invites.status <> 'revoked')`;
 
+/** Whether a clinician revoked the member's invite and has not reissued it. */
+export const isRevoked = sql<boolean>`(
+  select coalesce(bool_and(invites.status = 'revoked'), false) from invites where invites.member_id = members.id)`;
+
 export function hasOpenInvite(now: Date): SQL<boolean> {
   return sql`exists (
     select from invites

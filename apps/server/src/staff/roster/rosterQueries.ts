@@ -15,7 +15,7 @@ import { createSearchCondition, memberSummaryColumns, removeCaseAndAccents } fro
 import { getPageBounds } from '../sqlFragments';
 import type { StaffContext } from '../StaffContext';
 import { refreshSummaries } from '../summaries/summaryService';
-import { adherenceFraction, hasAccess, hasOpenInvite, hasProgram } from './rosterExpressions';
+import { adherenceFraction, hasAccess, hasOpenInvite, hasProgram, isRevoked } from './rosterExpressions';
 import { loadRosterRows } from './rosterRows';
 
 const NATURAL_ORDER = new Intl.Collator('en', { numeric: true });
@@ -47,7 +47,7 @@ function createGroupCondition(context: StaffContext, group: RosterGroup): SQL | 
     case 'noProgram':
       return not(hasProgram);
     case 'notInvited':
-      return and(not(hasAccess), not(hasOpenInvite(context.now)));
+      return and(not(hasAccess), not(hasOpenInvite(context.now)), not(isRevoked));
     case 'signedUp':
       return hasAccess;
   }

@@ -7,10 +7,11 @@ import { selectAttentionFlags } from '../attention/attentionFlags';
 import { listEmptyDayMarks } from '../history/memberDays';
 import { memberSummaryColumns } from '../members/memberQueries';
 import type { StaffContext } from '../StaffContext';
-import { adherenceFraction, hasOpenInvite } from './rosterExpressions';
+import { adherenceFraction, hasOpenInvite, isRevoked } from './rosterExpressions';
 
 interface StatusFacts {
   isActive: boolean;
+  isRevoked: boolean;
   hasOpenInvite: boolean;
   program: object | null;
   /** Null without an account. */
@@ -21,7 +22,7 @@ function getMemberStatus(facts: StatusFacts, flaggedKinds: AttentionKind[]): Mem
   if (!facts.isActive) return 'deactivated';
   const attentionKind = ATTENTION_KINDS.find((kind) => flaggedKinds.includes(kind));
   if (attentionKind) return attentionKind;
-  if (facts.summary?.hasAccess === false && !facts.hasOpenInvite) return 'revoked';
+  if (facts.isRevoked) return 'revoked';
   if (!facts.program) return 'noProgram';
   // A review clears the queue's item, but the member is still not training.
   if (facts.summary?.inactiveSinceDate) return 'inactive';
@@ -43,6 +44,7 @@ export async function loadRosterRows(context: StaffContext, memberIds: string[])
     .select({
       member: memberSummaryColumns,
       isActive: members.isActive,
+      isRevoked,
       hasOpenInvite: hasOpenInvite(now),
       program: { name: newestProgram.name, version: newestProgram.version, publishedAt: newestProgram.publishedAt },
       summary: activitySummaries,
