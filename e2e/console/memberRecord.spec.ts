@@ -2,7 +2,7 @@ import { insertSession } from '../../apps/server/src/sessions/sessionQueries';
 import { createTestAccount, createTestHistory, createTestProgram } from '../../apps/server/test/support/factories';
 import { createCompletedSession } from '../../apps/server/test/support/sampleRecords';
 import { expect, test } from './consoleFixtures';
-import { clickButton, clickLink, getRegion, submitDialog } from './consoleSteps';
+import { clickButton, clickLink, getRegion, recordScreening, submitDialog } from './consoleSteps';
 
 test.beforeEach(async ({ server, member }) => {
   await createTestAccount(server, member);
@@ -43,6 +43,36 @@ test('a schedule with a trade is saved', { tag: '@shift-work' }, async ({ page, 
   await expect(schedule).toContainText(/48\/96 rotation.*Shift change at 08:00/);
   await expect(schedule.getByLabel('Friday, January 15: on shift')).toBeVisible();
   await expect(schedule.getByLabel('Saturday, January 16: off shift, trade or overtime')).toBeVisible();
+});
+
+test('an overtime day stays on shift when the rotation changes', { tag: '@shift-work' }, async ({ page, member }) => {
+  await page.goto(`/console/members/${member.id}/schedule`);
+  await clickButton(page, 'Set schedule');
+  await clickButton(page, 'Friday, January 15: off shift');
+
+  await page.getByLabel('Rotation').selectOption('48/96 (2 days on, 4 off)');
+  await submitDialog(page, 'Save');
+
+  await expect(page.getByLabel('Friday, January 15: on shift')).toBeVisible();
+});
+
+test('an edited screening is saved', async ({ page, member }) => {
+  await page.goto(`/console/members/${member.id}/screenings`);
+  await recordScreening(page, 'Shoulders');
+
+  await clickButton(page, 'Edit');
+  await page.getByLabel('Notes').fill('Limited overhead reach');
+  await submitDialog(page, 'Save');
+
+  await expect(page.getByRole('article')).toContainText(/Shoulders, both sides.*Limited overhead reach/);
+});
+
+test('the access log shows a view of the roster', async ({ page, member }) => {
+  await page.request.get('/staff/members');
+
+  await page.goto(`/console/members/${member.id}/access`);
+
+  await expect(getRegion(page, 'Who viewed this record')).toContainText('Seen in a list');
 });
 
 test('excusing a missed day changes the calendar', async ({ page, server, member }) => {

@@ -1,2 +1,3 @@
+export * from './scheduleEditing';
 export * from './shiftPresets';
 export * from './shiftStatus';

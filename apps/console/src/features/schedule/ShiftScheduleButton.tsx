@@ -1,6 +1,15 @@
 import { isoDateSchema, shiftScheduleSchema } from '@fitness/api-contract';
 import type { MemberRecord } from '@fitness/api-contract/staff';
-import { findShiftPreset, flipShiftDate, SHIFT_PRESETS, type ShiftPreset, type ShiftSchedule } from '@fitness/programs';
+import {
+  applyRotation,
+  createDefaultSchedule,
+  findShiftPreset,
+  flipShiftDate,
+  SHIFT_PRESETS,
+  type IsoDate,
+  type ShiftPreset,
+  type ShiftSchedule,
+} from '@fitness/programs';
 import { SimpleGrid, Text } from '@mantine/core';
 import { schemaResolver, useForm } from '@mantine/form';
 import { useState, type ReactNode } from 'react';
@@ -15,8 +24,6 @@ import { ShiftCalendar } from './ShiftCalendar';
 
 type Rotation = ShiftPreset | 'custom' | 'none';
 
-const DEFAULT_SHIFT_CHANGE_HOUR = 7;
-
 const HOUR_OPTIONS = Array.from({ length: 24 }, (_, hour) => ({ value: hour, label: formatHour(hour) }));
 
 const ROTATION_OPTIONS: Option<Rotation>[] = [
@@ -27,21 +34,29 @@ const ROTATION_OPTIONS: Option<Rotation>[] = [
 
 function ShiftScheduleDialog({ member, onClose }: { member: MemberRecord; onClose: () => void }): ReactNode {
   const form = useForm<ShiftSchedule>({
-    initialValues: member.shiftSchedule ?? {
-      pattern: SHIFT_PRESETS[0].pattern,
-      anchorDate: member.today,
-      dayStartHour: DEFAULT_SHIFT_CHANGE_HOUR,
-      flippedDates: [],
-    },
+    initialValues: member.shiftSchedule ?? createDefaultSchedule(member.today),
     validate: schemaResolver(shiftScheduleSchema, { sync: true }),
   });
   const schedule = form.values;
+  // The schedule when a trade was last changed. A partly typed anchorDate therefore drops no trade.
+  const [baseSchedule, setBaseSchedule] = useState(schedule);
   const [rotation, setRotation] = useState<Rotation>(findShiftPreset(schedule.pattern) ?? 'custom');
   const updateMember = api.useMutation('patch', '/staff/members/{memberId}', { onSuccess: onClose });
 
   function selectRotation(selectedRotation: Rotation): void {
     setRotation(selectedRotation);
     if (typeof selectedRotation === 'object') form.setFieldValue('pattern', selectedRotation.pattern);
+  }
+
+  function getEditedSchedule(): ShiftSchedule {
+    const { pattern, anchorDate, dayStartHour } = form.values;
+    return applyRotation({ ...baseSchedule, dayStartHour }, { pattern, anchorDate });
+  }
+
+  function flipDate(date: IsoDate): void {
+    const flippedSchedule = flipShiftDate(getEditedSchedule(), date);
+    setBaseSchedule(flippedSchedule);
+    form.setFieldValue('flippedDates', flippedSchedule.flippedDates);
   }
 
   function saveSchedule(shiftSchedule: ShiftSchedule | null): void {
@@ -55,7 +70,7 @@ function ShiftScheduleDialog({ member, onClose }: { member: MemberRecord; onClos
       submitLabel="Save"
       mutation={updateMember}
       isDirty={form.isDirty()}
-      onSubmit={rotation === 'none' ? () => saveSchedule(null) : form.onSubmit(saveSchedule)}
+      onSubmit={rotation === 'none' ? () => saveSchedule(null) : form.onSubmit(() => saveSchedule(getEditedSchedule()))}
       onClose={onClose}
     >
       <OptionSelect
@@ -85,11 +100,7 @@ function ShiftScheduleDialog({ member, onClose }: { member: MemberRecord; onClos
           <Text size="sm" c="dimmed" mb="sm">
             Select a day to record a trade or overtime.
           </Text>
-          <ShiftCalendar
-            schedule={schedule}
-            today={member.today}
-            onFlipDate={(date) => form.setFieldValue('flippedDates', flipShiftDate(schedule, date).flippedDates)}
-          />
+          <ShiftCalendar schedule={getEditedSchedule()} today={member.today} onFlipDate={flipDate} />
         </div>
       )}
     </FormDialog>

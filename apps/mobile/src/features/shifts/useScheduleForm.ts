@@ -1,15 +1,17 @@
-import { isOnShift, SHIFT_PRESETS, type IsoDate, type ShiftSchedule } from '@fitness/programs';
+import {
+  applyRotation,
+  createDefaultSchedule,
+  type IsoDate,
+  type RotationChanges,
+  type ShiftSchedule,
+} from '@fitness/programs';
 import { dequal } from 'dequal';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { goBack } from '../../components';
 import { useMemberData, useToday } from '../../data/hooks';
 
-const DEFAULT_SHIFT_CHANGE_HOUR = 7;
-
 type FormStatus = 'editing' | 'confirmingDiscard' | 'saveFailed' | 'closed';
-
-type RotationChanges = Partial<Pick<ShiftSchedule, 'pattern' | 'anchorDate'>>;
 
 interface ScheduleForm {
   today: IsoDate;
@@ -22,24 +24,6 @@ interface ScheduleForm {
   removeSchedule: () => void;
   discardDraft: () => void;
   resumeEditing: () => void;
-}
-
-function createDefaultSchedule(today: IsoDate): ShiftSchedule {
-  return {
-    pattern: SHIFT_PRESETS[0].pattern,
-    anchorDate: today,
-    dayStartHour: DEFAULT_SHIFT_CHANGE_HOUR,
-    flippedDates: [],
-  };
-}
-
-/** A trade inverts its day. Where the new rotation inverts that day too, the trade is dropped to keep its status. */
-function applyRotation(schedule: ShiftSchedule, changes: RotationChanges): ShiftSchedule {
-  const nextSchedule = { ...schedule, ...changes };
-  const flippedDates = schedule.flippedDates.filter(
-    (date) => isOnShift(nextSchedule, date) === isOnShift(schedule, date),
-  );
-  return { ...nextSchedule, flippedDates };
 }
 
 export function useScheduleForm(): ScheduleForm {
