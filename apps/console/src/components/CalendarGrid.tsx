@@ -1,7 +1,6 @@
-import { countDaysBetween, getWeekRange, type IsoDate } from '@fitness/programs';
+import { countDaysBetween, getWeekRange, WEEKDAYS, type IsoDate } from '@fitness/programs';
 import { Text, UnstyledButton } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { WEEKDAYS } from '../formatting/dates';
 import classes from './CalendarGrid.module.css';
 
 interface CalendarGridProps {

@@ -2,22 +2,6 @@ import { countDaysBetween, formatDate, getProgramDate, type IsoDate, type IsoDat
 
 const RELATIVE_DAY_LABELS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-export const WEEKDAYS = [
-  { value: 1, label: 'Mon' },
-  { value: 2, label: 'Tue' },
-  { value: 3, label: 'Wed' },
-  { value: 4, label: 'Thu' },
-  { value: 5, label: 'Fri' },
-  { value: 6, label: 'Sat' },
-  { value: 0, label: 'Sun' },
-];
-
-export function formatDaysOfWeek(daysOfWeek: readonly number[]): string {
-  const labels = WEEKDAYS.filter(({ value }) => daysOfWeek.includes(value)).map(({ label }) => label);
-  if (labels.length === 0) return 'No days';
-  return labels.length === WEEKDAYS.length ? 'Every day' : labels.join(', ');
-}
-
 /** Includes the year only if it is not the year of `today`. */
 export function formatShortDate(date: IsoDate, today: IsoDate): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'monthDay' : 'monthDayYear');

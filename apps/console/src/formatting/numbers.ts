@@ -3,10 +3,6 @@ export function formatPercent(fraction: number | null): string {
   return fraction === null ? '–' : `${Math.round(fraction * 100)}%`;
 }
 
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
-}
-
 /** Returns the rows on a page, such as "26–42 of 42". */
 export function formatPageRange({ page, pageSize }: { page: number; pageSize: number }, totalCount = 0): string {
   if (totalCount === 0) return '';

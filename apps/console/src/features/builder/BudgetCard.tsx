@@ -1,11 +1,16 @@
 import type { PrescribedItem } from '@fitness/api-contract/staff';
-import { calculateProgramBudget, formatDuration, SESSION_CAP_SECONDS, sumCounts } from '@fitness/programs';
+import {
+  calculateProgramBudget,
+  formatDaysOfWeek,
+  formatDuration,
+  SESSION_CAP_SECONDS,
+  sumCounts,
+} from '@fitness/programs';
 import { Group, Text } from '@mantine/core';
 import { Check, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { HeroCard } from '../../components/HeroCard';
 import { StatusChip } from '../../components/StatusChip';
-import { formatDaysOfWeek } from '../../formatting/dates';
 import classes from './BudgetCard.module.css';
 import { toProgramItem } from './programItems';
 

@@ -1,13 +1,12 @@
 import { findItemProblem, type PrescribedItem } from '@fitness/api-contract/staff';
 import { getExercise } from '@fitness/exercises';
-import { estimateItemSeconds, formatDuration } from '@fitness/programs';
+import { estimateItemSeconds, formatDaysOfWeek, formatDuration, WEEKDAYS } from '@fitness/programs';
 import type { DraggableProvidedDragHandleProps } from '@hello-pangea/dnd';
 import { Box, Button, Group, Text, UnstyledButton } from '@mantine/core';
 import { ChevronDown, ChevronUp, GripVertical, Trash2, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { MovementThumbnail } from '../../components/MovementThumbnail';
 import { StatusChip } from '../../components/StatusChip';
-import { formatDaysOfWeek, WEEKDAYS } from '../../formatting/dates';
 import classes from './ItemCard.module.css';
 import type { ItemChange } from './itemChanges';
 import { ItemFields } from './ItemFields';

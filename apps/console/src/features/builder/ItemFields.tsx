@@ -1,12 +1,11 @@
 import { MAX_HOLD_SECONDS, MAX_REPS, MAX_SETS, type PrescribedItem } from '@fitness/api-contract/staff';
 import { getExercise, validatePersonalRange } from '@fitness/exercises';
-import { SHIFT_FILTERS, type ItemSide, type ShiftFilter } from '@fitness/programs';
+import { SHIFT_FILTERS, WEEKDAYS, type ItemSide, type ShiftFilter } from '@fitness/programs';
 import { Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { HeroCard } from '../../components/HeroCard';
 import { OptionSelect, type Option } from '../../components/OptionSelect';
 import { ToggleGroup } from '../../components/ToggleGroup';
-import { WEEKDAYS } from '../../formatting/dates';
 import { Demonstration } from './Demonstration';
 import { IntegerInput } from './IntegerInput';
 import { SHIFT_FILTER_LABELS } from './itemTexts';

@@ -1,8 +1,6 @@
 import type { PrescribedItem } from '@fitness/api-contract/staff';
-import type { ItemSide, ShiftFilter } from '@fitness/programs';
-import { formatDaysOfWeek } from '../../formatting/dates';
+import { formatCount, formatDaysOfWeek, type ItemSide, type ShiftFilter } from '@fitness/programs';
 import { joinDetails } from '../../formatting/members';
-import { formatCount } from '../../formatting/numbers';
 
 const SIDE_LABELS: Record<ItemSide, string> = { left: 'Left side', right: 'Right side', each: 'Each side' };
 

@@ -1,5 +1,5 @@
 import type { MemberDay, MemberRecord } from '@fitness/api-contract/staff';
-import { addDays, formatDate } from '@fitness/programs';
+import { addDays, formatDate, getMonthRange } from '@fitness/programs';
 import { ActionIcon, Grid, Group, Text } from '@mantine/core';
 import { keepPreviousData } from '@tanstack/react-query';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
@@ -12,7 +12,6 @@ import { Panel } from '../../components/Panel';
 import { QueryResult } from '../../components/QueryResult';
 import { ShiftMark } from '../../components/Stripe';
 import { DayPanel } from './DayPanel';
-import { getMonthRange } from './getMonthRange';
 
 const LEGEND_ENTRIES = [...DAY_LEGEND_ENTRIES, { label: 'On shift', symbol: <ShiftMark /> }];
 

@@ -24,7 +24,7 @@ function ResultRow({ result }: { result: ExerciseResult }): ReactNode {
     <>
       <div>
         {joinDetails([
-          result.repsVerified > 0 && `Quality ${formatPercent(result.meanQuality)}`,
+          result.meanQuality > 0 && `Quality ${formatPercent(result.meanQuality)}`,
           `${result.repsRejected} rejected`,
           ...reasons,
         ])}

@@ -1,10 +1,11 @@
 import type { MemberRecord } from '@fitness/api-contract/staff';
+import { formatCount } from '@fitness/programs';
 import { SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { HeroCard } from '../../components/HeroCard';
 import { Metric } from '../../components/Metric';
 import { formatRelativeDate } from '../../formatting/dates';
-import { formatCount, formatPercent } from '../../formatting/numbers';
+import { formatPercent } from '../../formatting/numbers';
 import { AdherenceCalendar } from '../history/AdherenceCalendar';
 import { PainReportsPanel } from '../history/PainReportsPanel';
 import { CurrentProgramPanel } from '../programs/CurrentProgramPanel';

@@ -1,10 +1,10 @@
 import type { BulkResult } from '@fitness/api-contract/staff';
+import { formatCount } from '@fitness/programs';
 import { Button, Stack } from '@mantine/core';
 import { Check } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
-import { formatCount } from '../../formatting/numbers';
 import { SkippedMembersNotice } from './SkippedMembersNotice';
 
 interface BulkResultDialogProps {

@@ -1,17 +1,20 @@
 import type { SkippedMember } from '@fitness/api-contract/staff';
+import { formatCount } from '@fitness/programs';
+import { Box } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/Notice';
-import { formatCount } from '../../formatting/numbers';
 
 export function SkippedMembersNotice({ skipped }: { skipped: readonly SkippedMember[] }): ReactNode {
   if (skipped.length === 0) return null;
   return (
     <Notice title={`${formatCount(skipped.length, 'member was', 'members were')} skipped`}>
-      {skipped.map(({ member, reason }) => (
-        <div key={member.id}>
-          {member.name}: {reason}
-        </div>
-      ))}
+      <Box role="region" aria-label="Skipped members" tabIndex={0} mah={160} style={{ overflowY: 'auto' }}>
+        {skipped.map(({ member, reason }) => (
+          <div key={member.id}>
+            {member.name}: {reason}
+          </div>
+        ))}
+      </Box>
     </Notice>
   );
 }

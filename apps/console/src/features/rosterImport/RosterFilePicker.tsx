@@ -1,10 +1,10 @@
 import { MAX_ROSTER_ROWS } from '@fitness/api-contract/staff';
+import { formatCount } from '@fitness/programs';
 import { Button, FileButton, Paper, SimpleGrid, Text } from '@mantine/core';
 import { FileSpreadsheet } from 'lucide-react';
 import { useRef, type DragEvent, type ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Panel } from '../../components/Panel';
-import { formatCount } from '../../formatting/numbers';
 import { MAX_ROSTER_FILE_MEGABYTES } from './readRosterFile';
 
 interface RosterFilePickerProps {

@@ -1,5 +1,5 @@
 import type { ExcusedRange, MemberRecord } from '@fitness/api-contract/staff';
-import { countDaysBetween } from '@fitness/programs';
+import { countDaysBetween, formatCount } from '@fitness/programs';
 import { Box, Group, Text } from '@mantine/core';
 import { CalendarOff, Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -10,7 +10,6 @@ import { FormDialog } from '../../components/FormDialog';
 import { Panel } from '../../components/Panel';
 import { formatShortDate } from '../../formatting/dates';
 import { joinDetails } from '../../formatting/members';
-import { formatCount } from '../../formatting/numbers';
 import { ExcusedRangeDialog } from './ExcusedRangeDialog';
 
 interface RangeProps {

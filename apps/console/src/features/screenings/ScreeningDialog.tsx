@@ -4,6 +4,7 @@ import {
   type Screening,
   type ScreeningInput,
 } from '@fitness/api-contract/staff';
+import { formatCount } from '@fitness/programs';
 import { Textarea } from '@mantine/core';
 import { schemaResolver, useForm } from '@mantine/form';
 import { useState, type ReactNode } from 'react';
@@ -11,7 +12,6 @@ import { api } from '../../api/api';
 import { useCurrentStaff } from '../../api/CurrentStaffContext';
 import { DateInput } from '../../components/DateInput';
 import { FormDialog } from '../../components/FormDialog';
-import { formatCount } from '../../formatting/numbers';
 import { FindingsInput } from './FindingsInput';
 
 interface ScreeningDialogProps {

@@ -1,6 +1,5 @@
 import type { Template } from '@fitness/api-contract/staff';
-import { calculateProgramBudget, roundUpToMinutes } from '@fitness/programs';
-import { formatCount } from '../../formatting/numbers';
+import { calculateProgramBudget, formatCount, roundUpToMinutes } from '@fitness/programs';
 import { toProgramItem } from '../builder/programItems';
 
 export function formatTemplateSize({ items }: Template): string {

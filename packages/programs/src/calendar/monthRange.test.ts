@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getMonthRange } from './getMonthRange';
+import { getMonthRange } from './monthRange';
 
 it.each([
   { date: '2026-12-31', startDate: '2026-12-01', endDate: '2026-12-31' },
