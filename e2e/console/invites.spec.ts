@@ -30,14 +30,14 @@ test('a printed sheet holds the card and nothing of the record behind it', async
   await expect(page.getByRole('main')).toBeHidden();
 });
 
-test('codes are issued to every member of the selected shift', async ({
+test('issuing codes to a shift shows its cards in station order', async ({
   page,
   server,
   clinician: { departmentId },
 }) => {
   await createTestMember(server, { departmentId, name: 'Alex Sample', shift: 'A' });
-  await createTestMember(server, { departmentId, name: 'Casey Sample', shift: 'B' });
-  await createTestMember(server, { departmentId, name: 'Riley Sample', shift: 'B' });
+  await createTestMember(server, { departmentId, name: 'Casey Sample', station: '10', shift: 'B' });
+  await createTestMember(server, { departmentId, name: 'Riley Sample', station: '2', shift: 'B' });
   await page.goto('/console/invites');
 
   await clickButton(page, 'Issue invite codes');
@@ -45,12 +45,12 @@ test('codes are issued to every member of the selected shift', async ({
   await page.getByRole('checkbox', { name: 'Select all 2' }).check();
   await clickButton(page, 'Issue 2 codes');
 
-  await expect(page.getByRole('article')).toContainText(['Casey Sample', 'Riley Sample']);
+  await expect(page.getByRole('article')).toHaveText([/Riley Sample/, /Casey Sample/]);
 });
 
 test('reissuing shows the card of a code that can be redeemed', async ({ page, server, member }) => {
   await createTestInvite(server, member, { status: 'revoked' });
-  await page.goto('/console/invites');
+  await page.goto(`/console/members/${member.id}`);
 
   await clickButton(page, 'Reissue');
   await clickButton(page, 'Reissue code');

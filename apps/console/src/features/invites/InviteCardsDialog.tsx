@@ -1,12 +1,13 @@
 import type { Invite, SkippedMember } from '@fitness/api-contract/staff';
+import { formatCount } from '@fitness/programs';
 import { Button, Group, Portal, SimpleGrid, Stack, Text } from '@mantine/core';
 import { Printer } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Dialog } from '../../components/Dialog';
-import { formatCount } from '../../formatting/numbers';
 import { SkippedMembersNotice } from '../roster/SkippedMembersNotice';
 import { InviteCard } from './InviteCard';
 import classes from './InviteCardsDialog.module.css';
+import { sortInvitesByStation } from './sortInvitesByStation';
 
 interface InviteCardsDialogProps {
   invites: readonly Invite[];
@@ -18,7 +19,7 @@ const MAX_PREVIEW_COUNT = 4;
 
 export function InviteCardsDialog({ invites, skipped = [], onClose }: InviteCardsDialogProps): ReactNode {
   const hasSeveral = invites.length > 1;
-  const cards = invites.map((invite) => <InviteCard key={invite.id} invite={invite} />);
+  const cards = sortInvitesByStation(invites).map((invite) => <InviteCard key={invite.id} invite={invite} />);
 
   return (
     <Dialog title={hasSeveral ? 'Invite cards' : 'Invite card'} width={hasSeveral ? 780 : 440} onClose={onClose}>
