@@ -88,6 +88,15 @@ test('an import waits until a match by name alone is confirmed', async ({ page, 
   await expect(page.getByText('Roster imported: 0 added, 1 updated')).toBeVisible();
 });
 
+test('an import preview begins with a renamed member and their previous name', async ({ page, server, clinician }) => {
+  await createTestMember(server, { departmentId: clinician.departmentId, name: 'Alex Sample', employeeId: '17' });
+  await page.goto('/console/members/import');
+
+  await chooseRosterFile(page, ['Name,Employee ID', 'Casey Sample,16', 'Alex Example,17']);
+
+  await expect(getRegion(page, 'Preview').getByRole('row').nth(1)).toContainText(/Alex Example.*Was Alex Sample/);
+});
+
 test('an import preview lists each error with its row number', async ({ page }) => {
   await page.goto('/console/members/import');
 

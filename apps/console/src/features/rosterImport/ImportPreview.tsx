@@ -46,6 +46,7 @@ export function ImportPreview({
         <Text fw={600}>{fileName}</Text>
         <Text size="sm" c="dimmed">
           Nothing is saved until you import.
+          {unconfirmedCount > 0 && ' Confirm the name matches below first.'}
           {ignoredColumns.length > 0 && ` Ignored columns: ${ignoredColumns.join(', ')}.`}
         </Text>
         <Group justify="space-between" mt="sm">
@@ -54,7 +55,7 @@ export function ImportPreview({
             <Metric label="Updated" value={listRows('update').length} />
             <Metric label="Unchanged" value={listRows('unchanged').length} />
             <Metric label="Left to confirm" value={unconfirmedCount} />
-            <Metric label="Errors" value={errors.length} />
+            <Metric label="With errors" value={errors.length} />
           </Group>
           <Group gap="sm">
             <Button variant="text" onClick={onRestart}>

@@ -14,6 +14,9 @@ const ACTION_CHIPS: Record<RosterImportRow['action'], StatusChipProps> = {
   confirm: { label: 'Same name', tone: 'warning', icon: CircleHelp },
 };
 
+/** A second import is mostly unchanged rows, which must not hide the others. */
+const ACTION_ORDER: RosterImportRow['action'][] = ['update', 'confirm', 'create', 'unchanged'];
+
 function NameCell({ member, action, candidates: [match] }: RosterImportRow): ReactNode {
   return (
     <>
@@ -45,9 +48,10 @@ const ERROR_COLUMNS: Column<RosterRowError>[] = [
 ];
 
 export function ImportRowsPanel({ rows }: { rows: readonly RosterImportRow[] }): ReactNode {
+  const sortedRows = ACTION_ORDER.flatMap((action) => rows.filter((row) => row.action === action));
   return (
-    <Panel title="Preview" subtitle="Check that each column was read as you meant it.">
-      <FileRowsTable label="Preview" columns={ROW_COLUMNS} rows={rows} />
+    <Panel title="Preview" subtitle="Changes come first. Check that each column was read as you meant it.">
+      <FileRowsTable label="Preview" columns={ROW_COLUMNS} rows={sortedRows} />
     </Panel>
   );
 }
