@@ -5,9 +5,8 @@ import {
   revokeTestInvite,
   TEST_PASSWORD,
 } from '../../apps/server/test/support/factories';
-import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { captureSmallScreen, captureWhenShown } from './captureSteps';
+import { capturePhoneScreen, captureSmallScreen, captureWhenShown } from './captureSteps';
 import { getField, redeemCode, submitSignUp } from './onboardingSteps';
 
 test('invite code', async ({ phone, server }) => {
@@ -17,7 +16,7 @@ test('invite code', async ({ phone, server }) => {
   await phone.launch();
 
   await getField(phone, 'Invite code').fill('K7M4R');
-  await captureScreen(phone.page, 'onboarding/invite-code');
+  await capturePhoneScreen(phone, 'onboarding/invite-code');
   await captureSmallScreen(phone, 'onboarding/invite-code');
   await redeemCode(phone, 'K7M4RX92');
   await captureWhenShown(phone, 'We don’t recognize that code', 'onboarding/code-unknown');
@@ -32,7 +31,7 @@ test('invite code', async ({ phone, server }) => {
   await redeemCode(phone, 'K7M4RX29');
   await captureWhenShown(phone, 'Connect to redeem your code', 'onboarding/code-offline');
   await phone.page.setViewportSize({ width: 360, height: 800 });
-  await captureScreen(phone.page, 'onboarding/code-offline-narrow');
+  await capturePhoneScreen(phone, 'onboarding/code-offline-narrow');
 });
 
 test('sign-up', async ({ phone, server }) => {
@@ -44,7 +43,7 @@ test('sign-up', async ({ phone, server }) => {
   await captureWhenShown(phone, 'Use at least 10 characters', 'onboarding/create-account-invalid');
   await getField(phone, 'Email').fill('alex.sample@example.org');
   await getField(phone, 'Password').fill(TEST_PASSWORD);
-  await captureScreen(phone.page, 'onboarding/create-account');
+  await capturePhoneScreen(phone, 'onboarding/create-account');
   await captureSmallScreen(phone, 'onboarding/create-account');
 
   await phone.tapButton(/Who sees what/);
@@ -61,7 +60,7 @@ test('sign-up', async ({ phone, server }) => {
   await captureWhenShown(phone, 'Before you start', 'onboarding/safety-notice');
   await captureSmallScreen(phone, 'onboarding/safety-notice');
   await phone.page.getByRole('checkbox').click();
-  await captureScreen(phone.page, 'onboarding/safety-notice-checked');
+  await capturePhoneScreen(phone, 'onboarding/safety-notice-checked');
   await phone.tapButton('Back');
   await captureWhenShown(phone, 'Leave for now?', 'onboarding/safety-notice-leave');
 });
@@ -102,7 +101,7 @@ test('sign-in and password reset', async ({ phone }) => {
   await phone.launch({ path: '/sign-in' });
 
   await getField(phone, 'Email').fill('b.sample@example.org');
-  await captureScreen(phone.page, 'onboarding/sign-in');
+  await capturePhoneScreen(phone, 'onboarding/sign-in');
   await getField(phone, 'Password').fill('wrong-password');
   await phone.tapButton('Sign in');
   await captureWhenShown(phone, 'That email and password don’t match', 'onboarding/sign-in-refused');

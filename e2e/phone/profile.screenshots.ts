@@ -5,10 +5,9 @@ import {
   createTestProgram,
 } from '../../apps/server/test/support/factories';
 import type { TestServer } from '../../apps/server/test/support/testServer';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import { captureSmallScreen, captureWhenShown } from './captureSteps';
+import { capturePhoneScreen, captureSmallScreen, captureWhenShown } from './captureSteps';
 import { performReps, startSession, stopForPain } from './sessionSteps';
 
 async function createMemberOnShifts(server: TestServer, email: string, overrides = {}) {
@@ -40,7 +39,7 @@ test('profile', async ({ server, phone }) => {
   await phone.openTab('Home');
   await saveTwoRecordsOffline(phone);
   await phone.openTab('Profile');
-  await captureScreen(phone.page, 'profile/pending');
+  await capturePhoneScreen(phone, 'profile/pending');
   await captureSmallScreen(phone, 'profile/pending');
 
   await phone.tapButton('Sync now');
@@ -69,7 +68,7 @@ test('profile with long names and large text', async ({ server, phone }) => {
   await phone.relaunch({ path: '/profile', textScale: 2 });
   await captureWhenShown(phone, 'Spoken feedback', 'profile/large-text');
   await phone.page.getByText('Delete account').scrollIntoViewIfNeeded();
-  await captureScreen(phone.page, 'profile/large-text-end');
+  await capturePhoneScreen(phone, 'profile/large-text-end');
   await phone.tapButton('Delete account');
   await captureWhenShown(phone, 'Delete your account?', 'profile/delete-large-text');
 });

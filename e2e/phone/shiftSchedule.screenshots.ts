@@ -1,7 +1,6 @@
 import { createSignedInMember, createTestProgram } from '../../apps/server/test/support/factories';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { captureSmallScreen, captureWhenShown } from './captureSteps';
+import { capturePhoneScreen, captureSmallScreen, captureWhenShown } from './captureSteps';
 
 test.beforeEach(async ({ phone, server }) => {
   const account = await createSignedInMember(server);
@@ -14,7 +13,7 @@ test.beforeEach(async ({ phone, server }) => {
 test('shift schedule', async ({ phone }) => {
   await phone.tapButton(/^Sunday, January 17/);
   await phone.page.getByRole('heading', { name: 'Shift schedule' }).scrollIntoViewIfNeeded();
-  await captureScreen(phone.page, 'shifts/preset');
+  await capturePhoneScreen(phone, 'shifts/preset');
   await captureSmallScreen(phone, 'shifts/preset');
   await phone.tapButton(/^Shift change/);
   await captureWhenShown(phone, 'Your day starts at this hour', 'shifts/shift-change');
@@ -22,7 +21,7 @@ test('shift schedule', async ({ phone }) => {
   await phone.page.getByRole('radio', { name: 'Custom' }).click();
   for (let dayCount = 3; dayCount < 9; dayCount += 1) await phone.tapButton('Add a day');
   await phone.tapButton('Day 4, off shift');
-  await captureScreen(phone.page, 'shifts/custom');
+  await capturePhoneScreen(phone, 'shifts/custom');
   await phone.tapButton('Back');
   await captureWhenShown(phone, 'Save your changes?', 'shifts/unsaved-changes');
   await phone.tapButton('Save changes');
@@ -31,11 +30,21 @@ test('shift schedule', async ({ phone }) => {
   await phone.tapButton(/^Sunday, January 17/);
   await phone.tapButton(/^Friday, January 22/);
   await phone.page.getByText('I no longer work shifts').scrollIntoViewIfNeeded();
-  await captureScreen(phone.page, 'shifts/trades');
+  await capturePhoneScreen(phone, 'shifts/trades');
   await phone.tapButton('I no longer work shifts');
   await captureWhenShown(phone, 'Remove your schedule?', 'shifts/remove');
   await phone.relaunch({ path: '/shift-schedule', textScale: 2 });
   await captureWhenShown(phone, '24/48', 'shifts/large-text');
+});
+
+test('a failed save', async ({ phone }) => {
+  await phone.page.evaluate(() => {
+    window.preview.services.journalFiles.writeFile = () => {
+      throw new Error('No space left on device');
+    };
+  });
+  await phone.tapButton('Save schedule');
+  await captureWhenShown(phone, 'That wasn’t saved', 'shifts/save-failed');
 });
 
 test('reminders', async ({ phone }) => {
