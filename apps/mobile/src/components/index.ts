@@ -47,7 +47,6 @@ export { ExerciseThumbnail } from './figure/ExerciseThumbnail';
 export { Figure } from './figure/Figure';
 export { LoopingFigure } from './figure/LoopingFigure';
 export { Card } from './layout/Card';
-export { Divider } from './layout/Divider';
 export { goBack } from './layout/goBack';
 export { NavigationBar } from './layout/NavigationBar';
 export { IsAboveTabBarContext, Screen } from './layout/Screen';

@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../theme';
+import { useIsLargeText, useTheme } from '../../theme';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 
@@ -51,7 +51,7 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   overline?: string;
   icon?: LucideIcon;
-  /** Draws `icon` in the danger colors. */
+  /** Draws `icon` in the danger colors. With large text, `footer` follows the content, so that it hides no warning. */
   isDestructive?: boolean;
   description?: string;
   footer?: ReactNode;
@@ -69,6 +69,8 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const { colors } = useTheme();
+  const isFooterInContent = useIsLargeText() && isDestructive;
+
   return (
     <Modal
       aria-label={title}
@@ -99,8 +101,9 @@ export function Sheet({
           </Text>
           {description !== undefined && <Text color="textSecondary">{description}</Text>}
           {children}
+          {isFooterInContent && footer}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && !isFooterInContent && <View style={styles.footer}>{footer}</View>}
       </SheetPanel>
     </Modal>
   );

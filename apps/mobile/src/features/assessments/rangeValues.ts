@@ -17,11 +17,11 @@ export function formatDegrees(degrees: number | null): string {
   return degrees === null ? '–' : `${degrees}°`;
 }
 
-/** Returns "104°" or "L 34° R 38°". */
+/** Returns "104°" or "L 34° · R 38°". */
 export function summarizeRange(record: AssessmentRecord, rangeId: RangeId): string {
   const sideSummaries = listMeasuredSides(record.type).map((side) => {
     const degreesText = formatDegrees(findDegrees(record, rangeId, side));
     return side ? `${SIDE_LABELS[side].charAt(0)}\u00A0${degreesText}` : degreesText;
   });
-  return sideSummaries.join(' ');
+  return sideSummaries.join(' · ');
 }

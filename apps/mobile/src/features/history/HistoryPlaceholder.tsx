@@ -1,10 +1,10 @@
-import { RADII } from '@fitness/design-system';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Button, Skeleton, SkeletonGroup, StateMessage } from '../../components';
+import { Button, StateMessage } from '../../components';
 import { useMemberData, useMemberQuery, useSyncStatus } from '../../data/hooks';
 import { getDownloadState } from './downloadState';
+import { HistorySkeleton } from './HistorySkeleton';
 
 function DownloadFailure(): ReactNode {
   const member = useMemberData();
@@ -36,12 +36,6 @@ export function HistoryPlaceholder({ children }: PropsWithChildren): ReactNode {
     case 'failed':
       return <DownloadFailure />;
     case 'pending':
-      return (
-        <SkeletonGroup label="Loading your history">
-          <Skeleton height={252} radius={RADII.card} />
-          <Skeleton height={252} radius={RADII.card} />
-          <Skeleton height={56} radius={RADII.card} />
-        </SkeletonGroup>
-      );
+      return <HistorySkeleton />;
   }
 }

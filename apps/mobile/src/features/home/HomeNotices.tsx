@@ -1,7 +1,8 @@
+import { formatCount } from '@fitness/programs';
 import Download from 'lucide-react-native/icons/download';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
-import { formatCount, Notice } from '../../components';
+import { Notice } from '../../components';
 import type { HomeData } from './loadHome';
 
 export function HomeNotices({ home: { hasPainAdvice, unknownExerciseCount, agenda } }: { home: HomeData }): ReactNode {

@@ -1,19 +1,9 @@
 import { getExercise, isExerciseId } from '@fitness/exercises';
-import type { Program } from '@fitness/programs';
+import { formatCount, type Program } from '@fitness/programs';
 import { useIsFocused } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import { useEffect, useState, type ReactNode } from 'react';
-import {
-  Button,
-  Chip,
-  DividedList,
-  ExerciseThumbnail,
-  formatCount,
-  IconTile,
-  Row,
-  Sheet,
-  type Tone,
-} from '../../components';
+import { Button, Chip, DividedList, ExerciseThumbnail, IconTile, Row, Sheet, type Tone } from '../../components';
 import { useMemberData, useMemberQuery } from '../../data/hooks';
 import type { MemberData } from '../../data/MemberData';
 import { listProgramChanges, type ProgramChange } from './programChanges';

@@ -1,6 +1,6 @@
 import type { ColorToken } from '@fitness/design-system';
 import { getThumbnailPose } from '@fitness/exercises';
-import { formatDuration, formatTime, type Session } from '@fitness/programs';
+import { formatCount, formatDuration, formatTime, type Session } from '@fitness/programs';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
@@ -11,7 +11,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityCard, Button, Figure, formatCount, Icon, ProgressRing } from '../../components';
+import { ActivityCard, Button, Figure, Icon, ProgressRing } from '../../components';
 import type { Routine, RoutineProgress } from './routine';
 
 interface StopOverline {

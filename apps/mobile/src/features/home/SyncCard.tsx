@@ -1,10 +1,11 @@
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@fitness/design-system';
+import { formatCount } from '@fitness/programs';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, formatCount, Icon, Pressable, Text, useAnnouncement } from '../../components';
+import { Card, Icon, Pressable, Text, useAnnouncement } from '../../components';
 import { useSyncStatus } from '../../data/hooks';
 import { useIsLargeText } from '../../theme';
 import { SYNC_ERROR_TEXTS } from '../syncLog/syncErrorTexts';

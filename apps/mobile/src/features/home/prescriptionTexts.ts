@@ -1,8 +1,6 @@
-import { DAYS_PER_WEEK, type ProgramItem, type ShiftFilter } from '@fitness/programs';
-import { formatCount } from '../../components/content/formatCount';
+import { formatCount, formatDaysOfWeek, type ProgramItem, type ShiftFilter } from '@fitness/programs';
 
 const SHIFT_LABELS: Record<ShiftFilter, string> = { onShift: 'on shift', offShift: 'off shift' };
-const WEEKDAY_LABELS_FROM_MONDAY = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 /** Returns the form that fits a tile: "2 × 8", "1 × 4 right" or, for holds, "2 × 30 s each". */
 export function formatShortPrescription({ sets, reps, holdSeconds, side }: ProgramItem): string {
@@ -27,7 +25,6 @@ export function formatLongPrescription({ sets, reps, holdSeconds, side }: Progra
 
 /** Returns the days on which `item` is due, such as "Every day on shift" or "Mon, Wed, Fri". */
 export function formatDueDays({ daysOfWeek, shiftFilter }: ProgramItem): string {
-  const labels = WEEKDAY_LABELS_FROM_MONDAY.filter((_, index) => daysOfWeek.includes((index + 1) % DAYS_PER_WEEK));
-  const days = labels.length === DAYS_PER_WEEK ? 'Every day' : labels.join(', ');
+  const days = formatDaysOfWeek(daysOfWeek);
   return shiftFilter === null ? days : `${days} ${SHIFT_LABELS[shiftFilter]}`;
 }

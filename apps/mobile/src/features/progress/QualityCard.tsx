@@ -1,10 +1,11 @@
 import { SPACING } from '@fitness/design-system';
 import type { Exercise } from '@fitness/exercises';
+import { formatCount } from '@fitness/programs';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Chip, formatCount, Text } from '../../components';
+import { Card, Chip, Text } from '../../components';
 import { useIsLargeText, useTheme } from '../../theme';
 import { formatChange } from '../history/formatChange';
 import { Chart } from './Chart';
