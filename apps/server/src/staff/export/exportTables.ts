@@ -59,7 +59,7 @@ async function loadSessionTable(context: StaffContext, memberId: string): Promis
     'Reps prescribed': ({ result }) => result?.repsPrescribed,
     'Reps verified': ({ result }) => result?.repsVerified,
     'Reps rejected': ({ result }) => result?.repsRejected,
-    'Mean quality': ({ result }) => (result?.repsVerified ? round(result.meanQuality, 2) : null),
+    'Mean quality': ({ result }) => (result?.meanQuality ? round(result.meanQuality, 2) : null),
     Rejections: ({ result }) => result && formatRejections(result),
   });
 }
