@@ -72,6 +72,14 @@ it('ignores X-Forwarded-For from any other address', async () => {
   expect(response.statusCode).toBe(429);
 });
 
+it('limits the addresses of one IPv6 network together', async () => {
+  await countStatusCodes(150, () => redeemUnknownCode({ remoteAddress: '2001:db8::1' }));
+
+  const response = await redeemUnknownCode({ remoteAddress: '2001:db8::2' });
+
+  expect(response.statusCode).toBe(429);
+});
+
 it('refuses the correct password after 10 wrong ones, and says when to retry', async () => {
   const { email, password } = await createSignedInMember(context);
 

@@ -4,6 +4,7 @@ import { hashToken } from '../credentials/tokens';
 import type { Database } from '../database/database';
 import { rateLimits } from '../database/schema';
 import { ApiError } from '../http/ApiError';
+import { getAddressKey } from './addressKey';
 
 export interface RateLimit {
   name: string;
@@ -76,7 +77,7 @@ export function limitInviteAttempts<Result>(
   address: string,
   attempt: () => Promise<Result>,
 ): Promise<Result> {
-  return limitFailures(database, INVITE_FAILURES_PER_ADDRESS, address, attempt);
+  return limitFailures(database, INVITE_FAILURES_PER_ADDRESS, getAddressKey(address), attempt);
 }
 
 export function limitResetAttempts<Result>(
@@ -84,7 +85,7 @@ export function limitResetAttempts<Result>(
   address: string,
   attempt: () => Promise<Result>,
 ): Promise<Result> {
-  return limitFailures(database, RESET_FAILURES_PER_ADDRESS, address, attempt);
+  return limitFailures(database, RESET_FAILURES_PER_ADDRESS, getAddressKey(address), attempt);
 }
 
 export function limitSignInAttempts<Result>(
@@ -92,7 +93,7 @@ export function limitSignInAttempts<Result>(
   { realm, email, address }: Requester,
   attempt: () => Promise<Result>,
 ): Promise<Result> {
-  return limitFailures(database, SIGN_IN_FAILURES_PER_ADDRESS, `${realm}:${address}`, () =>
+  return limitFailures(database, SIGN_IN_FAILURES_PER_ADDRESS, `${realm}:${getAddressKey(address)}`, () =>
     limitFailures(database, SIGN_IN_FAILURES_PER_EMAIL, `${realm}:${email}`, attempt),
   );
 }
@@ -105,6 +106,6 @@ export async function clearSignInFailures(
 }
 
 export async function limitMailRequests(database: Database, { realm, email, address }: Requester): Promise<void> {
-  await consumeRateLimit(database, MAIL_REQUESTS_PER_ADDRESS, `${realm}:${address}`);
+  await consumeRateLimit(database, MAIL_REQUESTS_PER_ADDRESS, `${realm}:${getAddressKey(address)}`);
   await consumeRateLimit(database, MAIL_REQUESTS_PER_EMAIL, `${realm}:${email}`);
 }
