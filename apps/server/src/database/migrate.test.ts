@@ -6,7 +6,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { expect, it, onTestFinished } from 'vitest';
 import { TEST_PASSWORD } from '../../test/support/factories';
 import { sendRequest } from '../../test/support/requests';
-import { createEmptyTestDatabase } from '../../test/support/testDatabase';
+import { createAsciiTestDatabase, createEmptyTestDatabase } from '../../test/support/testDatabase';
 import { startTestServer } from '../../test/support/testServer';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from './migrate';
 import journal from './migrations/meta/_journal.json';
@@ -37,6 +37,13 @@ it('applies each migration once when three replicas start together', async () =>
 
   const { rowCount } = await database.$client.query('select from drizzle.__drizzle_migrations');
   expect(rowCount).toBe(journal.entries.length);
+});
+
+it('refuses a database whose encoding is not UTF8', async () => {
+  const { database, close } = await startTestServer({ testDatabase: await createAsciiTestDatabase() });
+  onTestFinished(close);
+
+  await expect(migrateDatabase(database)).rejects.toThrow('DATABASE_URL must name a UTF8 database, received SQL_ASCII');
 });
 
 it.each(FIXTURE_TAGS)('lets a member of a database at %s sign in and download their history', async (tag) => {

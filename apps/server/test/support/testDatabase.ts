@@ -1,10 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
+import type { Client } from 'pg';
+import { createDatabase } from '../../../../dev/postgres/createDatabase';
 import { getDatabaseUrl } from '../../../../dev/postgres/databaseUrl';
 import { hasDatabase, withMaintenanceClient } from '../../../../dev/postgres/maintenanceClient';
 import { closeDatabase, openDatabase } from '../../src/database/database';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../../src/database/migrate';
-import type { Client } from 'pg';
 
 const TEMPLATE_PREFIX = 'fitness_template_';
 
@@ -28,7 +29,7 @@ async function replaceTemplate(client: Client, templateName: string): Promise<vo
 
   // The template gets its name last, so that an interrupted run leaves no half-migrated template.
   const draftName = `${TEMPLATE_PREFIX}draft`;
-  await client.query(`create database ${draftName}`);
+  await createDatabase(client, draftName);
   const draft = openDatabase(getDatabaseUrl(draftName));
   await migrateDatabase(draft).finally(() => closeDatabase(draft));
   await client.query(`alter database ${draftName} rename to ${templateName}`);
@@ -59,7 +60,15 @@ function describeNewDatabase(): TestDatabase {
 
 export async function createEmptyTestDatabase(): Promise<TestDatabase> {
   const testDatabase = describeNewDatabase();
-  await withMaintenanceClient((client) => client.query(`create database ${testDatabase.name}`));
+  await withMaintenanceClient((client) => createDatabase(client, testDatabase.name));
+  return testDatabase;
+}
+
+export async function createAsciiTestDatabase(): Promise<TestDatabase> {
+  const testDatabase = describeNewDatabase();
+  await withMaintenanceClient((client) =>
+    client.query(`create database ${testDatabase.name} encoding 'SQL_ASCII' locale 'C' template template0`),
+  );
   return testDatabase;
 }
 
