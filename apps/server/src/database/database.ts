@@ -4,6 +4,8 @@ import { Pool } from 'pg';
 
 export const DEFAULT_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
+// With the system's default, a query that awaits a failed host holds its connection for two hours.
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export type Database = NodePgDatabase & { $client: Pool };
 
@@ -20,6 +22,7 @@ export function openDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE):
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
