@@ -38,7 +38,7 @@ describe('responses', () => {
 
     expect(headers).toMatchObject({
       'cache-control': 'no-store',
-      'content-security-policy': expect.stringContaining("default-src 'self'"),
+      'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
       'strict-transport-security': expect.stringContaining('max-age='),
       'x-content-type-options': 'nosniff',
     });
@@ -67,6 +67,15 @@ describe('the built console', () => {
 
   it.each(['/', '/console'])('is where %s redirects', async (url) => {
     expect((await context.server.inject(url)).headers.location).toBe('/console/');
+  });
+
+  it('may run only its own scripts, and sends no referrer', async () => {
+    const { headers } = await context.server.inject('/console/');
+
+    expect(headers).toMatchObject({
+      'content-security-policy': expect.stringContaining("script-src 'self';"),
+      'referrer-policy': 'no-referrer',
+    });
   });
 
   it('has assets that a browser may cache', async () => {

@@ -29,6 +29,8 @@ export function createServer(dependencies: Dependencies): Server {
   }).withTypeProvider<ArkTypeProvider>();
 
   server.decorate('routeTable', []);
+  // Many clients send a JSON content type with every request, for which Fastify would require a body.
+  server.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   server.removeContentTypeParser('text/plain');
   server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(() => (body) => JSON.stringify(body));
@@ -37,7 +39,7 @@ export function createServer(dependencies: Dependencies): Server {
     throw new ApiError(404, 'notFound');
   });
   addRequestLogging(server);
-  addSecurityHeaders(server, config);
+  addSecurityHeaders(server);
 
   server.register(swagger, openApiOptions);
   server.register(registerRoutes, dependencies);

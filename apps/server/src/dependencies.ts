@@ -11,7 +11,7 @@ export interface ServerConfig {
   /** The absolute path of the built console. */
   consoleDirectory: string;
   logLevel: LogLevel;
-  /** Defaults to standard output. */
+  /** Defaults to standard output, buffered. */
   logStream?: { write(line: string): void };
 }
 

@@ -3,10 +3,12 @@ import fastifyStatic from '@fastify/static';
 import { type } from 'arktype';
 import type { Dependencies } from '../dependencies';
 import { publicAccess } from '../http/accessRules';
+import { addPageSecurityHeaders } from '../http/securityHeaders';
 import type { Server } from '../http/server';
 
 /** Serves the built console under /console/. */
 export async function registerConsoleRoutes(server: Server, { config }: Dependencies): Promise<void> {
+  addPageSecurityHeaders(server, config);
   // The directory does not exist in development, where Vite serves the console.
   await server.register(fastifyStatic, { root: config.consoleDirectory, serve: false, suppressWarning: true });
 

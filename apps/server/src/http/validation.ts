@@ -54,9 +54,19 @@ function formatPath(path: Problem['path'], declaredKeys: Set<PropertyKey>): stri
   return segments.join('');
 }
 
-/** Validates one part of a request, and drops the keys that `schema` does not declare. */
+/** Returns a function that validates its input and drops the keys that `schema` does not declare. */
+function createParser(schema: Type): (input: unknown) => unknown {
+  const parse = inPlaceScope.type(schema.onDeepUndeclaredKey('delete'));
+  const hasTransforms = !schema.equals(schema.in);
+  if (hasTransforms) return parse;
+  // Dropping keys takes a second pass over every object, which most requests do not need.
+  const exactSchema = schema.onDeepUndeclaredKey('reject');
+  return (input) => (exactSchema.allows(input) ? input : parse(input));
+}
+
+/** Validates one part of a request. */
 export const compileValidator: FastifySchemaCompiler<Type> = ({ schema, httpPart }) => {
-  const validate = inPlaceScope.type(schema.onDeepUndeclaredKey('delete'));
+  const parseInput = createParser(schema);
   const declaredKeys = new Set([...schema.select('required'), ...schema.select('optional')].map(({ key }) => key));
 
   function createRefusal(problems: Problem[]): { error: ApiError } {
@@ -69,7 +79,7 @@ export const compileValidator: FastifySchemaCompiler<Type> = ({ schema, httpPart
   return (input: unknown) => {
     const structureProblem = findStructureProblem(input);
     if (structureProblem) return createRefusal([structureProblem]);
-    const value = validate(input);
+    const value = parseInput(input);
     return value instanceof type.errors
       ? createRefusal(value.slice(0, MAX_REPORTED_PROBLEMS).map(convertToProblem))
       : { value };

@@ -6,14 +6,15 @@ import { listScheduleActivations } from '../history/activationQueries';
 
 function applyResultDefaults(result: SessionUpload['results'][number]): ExerciseResult {
   return {
-    programItemId: null,
-    side: null,
-    repsPrescribed: result.repsVerified,
-    repsRejected: 0,
-    meanQuality: 0,
-    stageCounts: [result.repsVerified],
-    rejectionCounts: {},
-    ...result,
+    exerciseId: result.exerciseId,
+    programItemId: result.programItemId ?? null,
+    side: result.side ?? null,
+    repsPrescribed: result.repsPrescribed ?? result.repsVerified,
+    repsVerified: result.repsVerified,
+    repsRejected: result.repsRejected ?? 0,
+    meanQuality: result.meanQuality ?? 0,
+    stageCounts: result.stageCounts ?? [result.repsVerified],
+    rejectionCounts: result.rejectionCounts ?? {},
   };
 }
 
@@ -45,9 +46,11 @@ export async function applySessionDefaults(
   const startedAt = upload.startedAt ?? upload.endedAt ?? now.toISOString();
   const endedAt = upload.endedAt ?? startedAt;
   return {
-    stopDetail: null,
-    muted: false,
-    ...upload,
+    id: upload.id,
+    programVersion: upload.programVersion,
+    endReason: upload.endReason,
+    stopDetail: upload.stopDetail ?? null,
+    muted: upload.muted ?? false,
     startedAt,
     endedAt,
     programDate: upload.programDate ?? (await calculateProgramDate(database, member, startedAt)),

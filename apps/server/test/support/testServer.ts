@@ -18,6 +18,7 @@ const DEFAULT_CONFIG: ServerConfig = {
   trustedProxies: [],
   consoleDirectory: fileURLToPath(new URL('../../../console/dist', import.meta.url)),
   logLevel: 'error',
+  logStream: process.stdout,
 };
 
 export interface TestServerOptions {
