@@ -14,6 +14,7 @@ import {
   openSession,
   performReps,
   startSession,
+  tapPain,
   tapReady,
   waitForCamera,
 } from './sessionSteps';
@@ -128,6 +129,9 @@ test('stages, holds and turning the phone', async ({ phone, server }) => {
   await advanceUntilVisible(phone, phone.page.getByLabel('18 seconds left to hold'), 900);
   await captureBothSizes(phone, 'Hold it there', 'session/hold');
 
+  await advanceUntilText(phone, 'Skip rest', 3000);
+  await captureScreen(phone.page, 'session/rest-other-side');
+
   await advanceUntilVisible(phone, phone.page.getByText('Keep it upright'));
   await captureBothSizes(phone, 'Keep it upright', 'session/turn-phone');
 });
@@ -161,7 +165,7 @@ test('a pain stop and a failed save', async ({ phone, server }) => {
   await phone.signIn(await createMemberWithProgram(server, ROUTINE));
   await startSession(phone);
   await performReps(phone, 5);
-  await phone.tapButton('I feel pain');
+  await tapPain(phone);
   await phone.page.getByRole('radio', { name: 'Knee' }).click();
   await phone.page.getByRole('radio', { name: '4' }).click();
   await captureBothSizes(phone, 'Where was it?', 'session/pain');
@@ -175,6 +179,9 @@ test('a pain stop and a failed save', async ({ phone, server }) => {
       throw new Error('No space left on device');
     };
   });
+  await performReps(phone, 1);
+  await phone.tapButton('Pause');
+  await captureBothSizes(phone, 'Reps not saved yet', 'session/checkpoint-failed');
   await phone.tapButton('Got a call');
   await captureWhenShown(phone, 'Not saved yet', 'session/save-failed');
 });
@@ -240,7 +247,7 @@ test('200% text', async ({ phone, server }) => {
   await phone.tapButton('Back to Home');
   await startSession(phone, 'Resume');
   await performReps(phone, 1);
-  await phone.tapButton('I feel pain');
+  await tapPain(phone);
   await captureWhenShown(phone, 'Where was it?', 'session/pain-large-text');
   await phone.tapButton('Finish without details');
   await captureWhenShown(phone, 'Session saved', 'summary/pain-large-text');

@@ -4,6 +4,8 @@ import type { ScriptedRep } from '../../apps/mobile/test/scriptedPose/scriptedMe
 import type { Phone } from '../support/Phone';
 
 const MAX_SESSION_MS = 900_000;
+/** A screen ignores a tap that follows its opening tap more closely. */
+const TAP_INTERVAL_MS = 400;
 
 /** Taps the button that opens a session or an assessment, with camera access granted, and waits for the setup card. */
 export async function openSession(phone: Phone, buttonName: string | RegExp = 'Start') {
@@ -58,9 +60,15 @@ export async function finishSession(phone: Phone) {
   await advanceUntilVisible(phone, phone.page.getByRole('button', { name: 'Done', exact: true }));
 }
 
+export async function tapPain(phone: Phone) {
+  await phone.tapButton('I feel pain');
+  await expect(phone.page.getByText('Where was it?')).toBeVisible();
+  await phone.advanceClock(TAP_INTERVAL_MS);
+}
+
 /** Ends on the summary of a session, or on the "not finished" screen of an assessment. */
 export async function stopForPain(phone: Phone, details?: { bodyAreaLabel: string; score: number }) {
-  await phone.tapButton('I feel pain');
+  await tapPain(phone);
   if (!details) return phone.tapButton('Finish without details');
   await phone.page.getByRole('radio', { name: details.bodyAreaLabel, exact: true }).click();
   await phone.page.getByRole('radio', { name: String(details.score), exact: true }).click();

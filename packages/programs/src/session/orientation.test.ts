@@ -46,6 +46,14 @@ describe('before a floor exercise', () => {
     expect(session.state.phase).toBe('tracking');
   });
 
+  it('says to keep the phone upright when the screen did not rotate', () => {
+    const session = finishRestBetween('squat', 'gluteBridge');
+
+    session.advanceTime(15_000);
+
+    expect(session.spokenTexts.at(-1)).toBe('Keep your phone upright. Glute bridge. 10 reps.');
+  });
+
   it('does not ask a member who kept the phone upright for the previous one', () => {
     expect(finishRestBetween('pushUp', 'gluteBridge').state.phase).toBe('tracking');
   });
@@ -56,6 +64,17 @@ describe('before a standing exercise, in landscape', () => {
     const session = finishRestBetween('gluteBridge', 'squat', { isLandscape: true });
 
     expect(session.spokenTexts.at(-1)).toBe('Turn your phone upright');
+  });
+
+  it('asks although a standing exercise was skipped in between', () => {
+    const session = startSession({ exerciseId: 'gluteBridge' }, { exerciseId: 'squat' }, { exerciseId: 'hipHinge' });
+    session.dispatch({ type: 'rotate', isLandscape: true });
+
+    session.dispatch({ type: 'skipExercise' });
+    session.dispatch({ type: 'skipExercise' });
+    session.advanceTime(20_000);
+
+    expect(session.state.phase).toBe('turnPhone');
   });
 
   it('locks to portrait when the set starts', () => {

@@ -8,7 +8,7 @@ export type PhoneOrientation = 'portrait' | 'landscape';
  */
 export function getSuggestedOrientation(state: SessionState): PhoneOrientation | null {
   const { landscapeOk } = state.currentSet.movement;
-  const wasLandscapeOk = state.previousSets.at(-1)?.movement.landscapeOk ?? false;
+  const wasLandscapeOk = state.lastStartedMovement?.landscapeOk ?? false;
   if (landscapeOk === state.isLandscape || landscapeOk === wasLandscapeOk) return null;
   return landscapeOk ? 'landscape' : 'portrait';
 }

@@ -1,4 +1,11 @@
-import { addCue, interruptTracking, type PauseCause, type SessionPause, type SessionState } from './sessionState';
+import {
+  addCue,
+  interruptTracking,
+  isEverySetComplete,
+  type PauseCause,
+  type SessionPause,
+  type SessionState,
+} from './sessionState';
 import { endSession } from './transitions';
 
 const ABSENCE_PAUSE_MS = 20_000;
@@ -14,6 +21,8 @@ export function isCameraNeeded({ ending, pause, phase }: SessionState): boolean 
 /** Pausing a paused session changes the cause and keeps the pause's start. */
 export function pauseSession(state: SessionState, cause: PauseCause): SessionState {
   if (state.phase === 'setup') return state;
+  // Nothing is left to resume, and a suspended app can be killed before its pause times out.
+  if (cause !== 'member' && isEverySetComplete(state)) return endSession(state, 'interruption');
   const pause = { pausedAtEpochMs: state.now.epochMs, elapsedMs: 0, ...state.pause, cause };
   const cues = { ...state.cues, pending: null };
   return interruptTracking({ ...state, pause, cues, rejection: null });
@@ -43,5 +52,5 @@ export function trackAbsence(state: SessionState, elapsedMs: number): SessionSta
   const absentMs = isPresent ? 0 : state.absentMs + elapsedMs;
   if (absentMs < ABSENCE_PAUSE_MS) return { ...state, absentMs };
   const pausedState = pauseSession({ ...state, activeMs: state.activeMs - absentMs }, 'absence');
-  return addCue(pausedState, { kind: 'transition', text: 'Paused. Your reps are saved.' });
+  return addCue(pausedState, { kind: 'transition', text: 'Paused. Step into view to carry on.' });
 }

@@ -1,7 +1,7 @@
 import { ASSESSMENT_TYPES, getAssessmentType } from '@fitness/exercises';
 import { describe, expect, it } from 'vitest';
 import { startSession, startSets, type SessionDriver } from '../../test/sessionDriver';
-import { calculateAssessmentMetrics, getLastPerformedSet } from './sessionRecords';
+import { calculateAssessmentMetrics, getPainMovementId } from './sessionRecords';
 import { listAssessmentSets } from './sessionSets';
 
 const HOUR_MS = 3_600_000;
@@ -81,10 +81,23 @@ describe('calculateAssessmentMetrics', () => {
   });
 });
 
-it('attributes pain during a rest to the exercise before it', () => {
-  const session = startSession({ reps: 1 }, { exerciseId: 'hipHinge' });
-  session.performReps(1);
-  session.advanceTime(6000);
+describe('getPainMovementId', () => {
+  function startRestAfterSquat() {
+    const session = startSession({ reps: 1 }, { exerciseId: 'hipHinge' }, { exerciseId: 'gluteBridge' });
+    session.performReps(1);
+    session.advanceTime(6000);
+    return session;
+  }
 
-  expect(getLastPerformedSet(session.state).movement.id).toBe('squat');
+  it('names the exercise before a rest', () => {
+    expect(getPainMovementId(startRestAfterSquat().state)).toBe('squat');
+  });
+
+  it('ignores an exercise that was skipped before it began', () => {
+    const session = startRestAfterSquat();
+
+    session.dispatch({ type: 'skipExercise' });
+
+    expect(getPainMovementId(session.state)).toBe('squat');
+  });
 });

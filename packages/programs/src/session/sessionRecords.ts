@@ -1,8 +1,8 @@
 import { calculateMedianRanges, type Rep } from '@fitness/exercises';
 import type { ExerciseResult, RangeMetric, Session } from '../model';
 import { sumCounts } from '../plan';
-import { countStageReps, isSetComplete, type SessionSet } from './sessionSets';
-import { listSets, type SessionState } from './sessionState';
+import { countStageReps, type SessionSet } from './sessionSets';
+import { isEverySetComplete, listSets, type SessionState } from './sessionState';
 import { getEnding } from './transitions';
 
 export type SessionIdentity = Pick<Session, 'id' | 'programVersion' | 'programDate'>;
@@ -51,15 +51,14 @@ export function createSessionRecord(state: SessionState, identity: SessionIdenti
 
 /** Returns the median ranges of an assessment run, or null when the run is incomplete. */
 export function calculateAssessmentMetrics(state: SessionState): RangeMetric[] | null {
-  const sets = listSets(state);
-  if (!sets.every(isSetComplete)) return null;
-  return sets.flatMap(({ side, reps }) => {
+  if (!isEverySetComplete(state)) return null;
+  return listSets(state).flatMap(({ side, reps }) => {
     const measurements = reps.flatMap((rep) => (rep.isVerified ? rep.ranges : []));
     return calculateMedianRanges(measurements).map(({ rangeId, degrees }) => ({ rangeId, side, degrees }));
   });
 }
 
-/** Returns the set that a pain report concerns. Between sets, `currentSet` is one that has not begun. */
-export function getLastPerformedSet({ phase, previousSets, currentSet }: SessionState): SessionSet {
-  return phase === 'rest' || phase === 'turnPhone' ? (previousSets.at(-1) ?? currentSet) : currentSet;
+/** Returns the movement that a pain report concerns. Between sets, `currentSet` is one that has not begun. */
+export function getPainMovementId({ lastStartedMovement, currentSet }: SessionState): string {
+  return (lastStartedMovement ?? currentSet.movement).id;
 }

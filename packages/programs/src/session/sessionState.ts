@@ -9,7 +9,7 @@ import {
 import type { PoseFrame } from '@fitness/pose-estimation';
 import type { EndReason, StopDetail } from '../model';
 import { EMPTY_CUE_QUEUE, enqueueCue, type CueQueue, type SpokenCue } from './cueQueue';
-import { getPromptedStageIndex, type SessionSet } from './sessionSets';
+import { getPromptedStageIndex, isSetComplete, type SessionSet } from './sessionSets';
 
 /**
  * - `setup`: the first exercise card, until "I'm ready".
@@ -46,6 +46,8 @@ export interface SessionState {
   previousSets: readonly SessionSet[];
   currentSet: SessionSet;
   nextSets: readonly SessionSet[];
+  /** Null during `setup`. It differs from the previous set's movement when that set was skipped before it began. */
+  lastStartedMovement: SessionSet['movement'] | null;
   /** The latest frame since tracking was last interrupted. */
   frame: PoseFrame | null;
   tracker: Tracker;
@@ -82,6 +84,7 @@ export function createSessionState(sets: readonly SessionSet[], now: SessionTime
     previousSets: [],
     currentSet,
     nextSets,
+    lastStartedMovement: null,
     frame: null,
     tracker,
     status: getTrackerStatus(tracker, getPromptedStageIndex(currentSet)),
@@ -99,6 +102,10 @@ export function createSessionState(sets: readonly SessionSet[], now: SessionTime
 
 export function listSets({ previousSets, currentSet, nextSets }: SessionState): SessionSet[] {
   return [...previousSets, currentSet, ...nextSets];
+}
+
+export function isEverySetComplete(state: SessionState): boolean {
+  return listSets(state).every(isSetComplete);
 }
 
 export function setTracker(state: SessionState, tracker: Tracker, frame: PoseFrame | null = null): SessionState {

@@ -1,5 +1,6 @@
 import type { Side } from '@fitness/exercises';
 import { sumCounts } from '../plan';
+import { formatCount } from '../texts';
 import type { SessionSet } from './sessionSets';
 
 export const SIDE_TEXTS: Record<Side, string> = { left: 'Left side', right: 'Right side' };
@@ -11,8 +12,8 @@ export const RANGE_LIMITED_TEXT = 'Don’t force it';
 /** Returns what `set` prescribes, such as "8 reps", "3 attempts" or "2 holds of 30 seconds". */
 export function describePrescription({ item, prescribedCounts }: SessionSet): string {
   const repCount = sumCounts(prescribedCounts);
-  if (!item) return `${repCount} attempts`;
-  if (item.holdSeconds === null) return repCount === 1 ? '1 rep' : `${repCount} reps`;
+  if (!item) return formatCount(repCount, 'attempt');
+  if (item.holdSeconds === null) return formatCount(repCount, 'rep');
   return repCount === 1 ? `${item.holdSeconds} second hold` : `${repCount} holds of ${item.holdSeconds} seconds`;
 }
 

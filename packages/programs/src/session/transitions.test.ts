@@ -108,6 +108,15 @@ describe('ending', () => {
     expect(session.state.ending?.endReason).toBe('completed');
   });
 
+  it.each(['background', 'cameraError'] as const)('is completed by a %s pause after the last rep', (cause) => {
+    const session = startSession({ reps: 1 });
+    session.performReps(1);
+
+    session.dispatch({ type: 'pause', cause });
+
+    expect(session.state.ending?.endReason).toBe('completed');
+  });
+
   it('is userStopped when an exercise was skipped', () => {
     const session = startSession({});
 

@@ -1,11 +1,10 @@
 import type { EndReason } from '../model';
 import { getSuggestedOrientation } from './orientation';
-import { isSetComplete } from './sessionSets';
 import {
   addCue,
   createSetTracker,
   interruptTracking,
-  listSets,
+  isEverySetComplete,
   setTracker,
   type SessionEnding,
   type SessionState,
@@ -29,7 +28,7 @@ type EndCause = keyof typeof ENDINGS;
 
 /** A session with every set complete ends as completed, unless the member reports pain or a call. */
 export function getEnding(state: SessionState, cause: EndCause): SessionEnding {
-  const isCompleted = cause !== 'pain' && cause !== 'call' && listSets(state).every(isSetComplete);
+  const isCompleted = cause !== 'pain' && cause !== 'call' && isEverySetComplete(state);
   return isCompleted ? { endReason: 'completed', stopDetail: null } : ENDINGS[cause];
 }
 
@@ -41,8 +40,13 @@ export function endSession(state: SessionState, cause: EndCause): SessionState {
 }
 
 export function startSet(state: SessionState): SessionState {
-  const trackingState = interruptTracking({ ...state, phase: 'tracking', phaseElapsedMs: 0 });
-  return addCue(trackingState, { kind: 'transition', text: describeSet(state.currentSet) });
+  const { phase, currentSet, isLandscape } = state;
+  const lastStartedMovement = currentSet.movement;
+  const trackingState = interruptTracking({ ...state, phase: 'tracking', phaseElapsedMs: 0, lastStartedMovement });
+  // With the system's rotation lock on, a phone on its side stays in portrait and its frames are sideways.
+  const isStillPortrait = phase === 'turnPhone' && currentSet.movement.landscapeOk && !isLandscape;
+  const text = isStillPortrait ? `Keep your phone upright. ${describeSet(currentSet)}` : describeSet(currentSet);
+  return addCue(trackingState, { kind: 'transition', text });
 }
 
 export function finishRest(state: SessionState): SessionState {
@@ -61,7 +65,7 @@ export function startRest(state: SessionState, skippedSetCount = 0): SessionStat
     { ...state, phase: 'rest', previousSets, currentSet, nextSets, rejection: null },
     createSetTracker(currentSet),
   );
-  const instructions = currentSet.movement === state.currentSet.movement ? '' : ` ${currentSet.movement.instructions}`;
+  const instructions = currentSet.movement === state.lastStartedMovement ? '' : ` ${currentSet.movement.instructions}`;
   return addCue(restState, { kind: 'transition', text: `Rest. Up next: ${describeSet(currentSet)}${instructions}` });
 }
 

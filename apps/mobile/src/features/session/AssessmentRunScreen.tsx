@@ -1,4 +1,4 @@
-import { isSetComplete, listSets } from '@fitness/programs';
+import { isEverySetComplete } from '@fitness/programs';
 import { Redirect } from 'expo-router';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Siren from 'lucide-react-native/icons/siren';
@@ -16,7 +16,7 @@ const NAVIGATION_PROPS = {
 };
 
 function AssessmentEnding({ assessmentId }: { assessmentId: string }): ReactNode {
-  const isComplete = useSession((state) => listSets(state).every(isSetComplete));
+  const isComplete = useSession(isEverySetComplete);
   const isCall = useSession((state) => state.ending?.stopDetail === 'call');
   if (isComplete) return <Redirect href={`/assessment-result/${assessmentId}`} />;
   return (

@@ -7,8 +7,10 @@ import { CameraSession } from './camera/CameraSession';
 import { PainScreen } from './endings/PainScreen';
 import { SaveFailedScreen } from './endings/SaveFailedScreen';
 import { useHudLayout } from './hud/useHudLayout';
+import { CheckpointFailedContext } from './runs/CheckpointFailedContext';
+import type { PainDetails } from './runs/runRecorder';
 import type { SessionRun } from './runs/SessionRun';
-import { useRunRecords, type PainDetails } from './runs/useRunRecords';
+import { useRunRecords } from './runs/useRunRecords';
 import { SetupScreen } from './setup/SetupScreen';
 import { connectDevice } from './store/sessionDevice';
 import { connectFeedback } from './store/sessionFeedback';
@@ -21,7 +23,7 @@ interface SessionRunnerProps {
 }
 
 function CurrentScreen({ run, ending }: SessionRunnerProps): ReactNode {
-  const { saveStatus, retrySave, savePainDetails } = useRunRecords(run);
+  const { isSaved, hasCheckpointFailed, retrySave, savePainDetails } = useRunRecords(run);
   const isSetup = useSession((state) => state.phase === 'setup');
   const isPainStop = useSession((state) => state.ending?.endReason === 'pain');
   const [hasSubmittedPain, setHasSubmittedPain] = useState(false);
@@ -38,9 +40,15 @@ function CurrentScreen({ run, ending }: SessionRunnerProps): ReactNode {
       </CameraPermissionGuard>
     );
   }
-  if (saveStatus === null) return <CameraSession />;
-  if (isPainStop && !hasSubmittedPain) return <PainScreen isSaved={saveStatus === 'saved'} onSubmit={submitPain} />;
-  return saveStatus === 'failed' ? <SaveFailedScreen onRetry={retrySave} /> : ending;
+  if (isSaved === null) {
+    return (
+      <CheckpointFailedContext value={hasCheckpointFailed}>
+        <CameraSession />
+      </CheckpointFailedContext>
+    );
+  }
+  if (isPainStop && !hasSubmittedPain) return <PainScreen isSaved={isSaved} onSubmit={submitPain} />;
+  return isSaved ? ending : <SaveFailedScreen onRetry={retrySave} />;
 }
 
 export function SessionRunner(props: SessionRunnerProps): ReactNode {

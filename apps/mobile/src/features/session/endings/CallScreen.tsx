@@ -4,7 +4,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, Card, Emblem, goBack, Screen, StatRow, Text, useAnnouncement } from '../../../components';
-import { useMemberQuery } from '../../../data/hooks';
+import { useMemberQuery, useToday } from '../../../data/hooks';
 import type { MemberData } from '../../../data/MemberData';
 import { useIsLargeText } from '../../../theme';
 import { listRoutineItems } from '../../home/routineItems';
@@ -13,12 +13,18 @@ import { loadProgramDay } from '../runs/loadProgramDay';
 const EMBLEM_HEIGHT_FRACTION = 0.33;
 const TITLE_FONT_SIZE = 72;
 
+function describeNextStep(isToday: boolean, minutesLeft: number): string {
+  if (!isToday) return 'A new day has begun. Home shows what’s next.';
+  return minutesLeft > 0 ? 'Pick it up again any time today.' : 'You’re done for today.';
+}
+
 export function CallScreen({ programDate }: { programDate: IsoDate }): ReactNode {
   const isLargeText = useIsLargeText();
   const { height } = useWindowDimensions();
   const { entries } = useMemberQuery(
     useCallback((member: MemberData) => loadProgramDay(member, programDate), [programDate]),
   );
+  const isToday = useToday() === programDate;
   useAnnouncement('Saved. Stay safe.');
 
   const items = listRoutineItems(entries);
@@ -40,7 +46,7 @@ export function CallScreen({ programDate }: { programDate: IsoDate }): ReactNode
             </Text>
           </Text>
           <Text color="textSecondary" align="center">
-            {minutesLeft > 0 ? 'Pick it up again any time today.' : 'You’re done for today.'}
+            {describeNextStep(isToday, minutesLeft)}
           </Text>
         </View>
         <Card>

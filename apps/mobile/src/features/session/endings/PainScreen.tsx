@@ -6,8 +6,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Footnote, Icon, Screen, Spacer, Text, useAnnouncement } from '../../../components';
 import { useIsLargeText, useTheme } from '../../../theme';
-import { NO_PAIN_DETAILS, type PainDetails } from '../runs/useRunRecords';
+import { NO_PAIN_DETAILS, type PainDetails } from '../runs/runRecorder';
 import { useSession } from '../store/SessionStoreContext';
+import { useDoubleTapGuard } from '../useDoubleTapGuard';
 import { OptionGrid } from './OptionGrid';
 
 const TITLE = 'Stop and talk to your clinician';
@@ -25,15 +26,17 @@ export function PainScreen({ isSaved, onSubmit }: PainScreenProps): ReactNode {
   const isLargeText = useIsLargeText();
   const isAssessment = useSession((state) => state.currentSet.movement.kind === 'assessment');
   const [details, setDetails] = useState(NO_PAIN_DETAILS);
+  const runUnlessDoubleTap = useDoubleTapGuard();
   useAnnouncement(`${TITLE}. ${ADVICE}`);
   // Going back keeps the details chosen so far.
   usePreventRemove(true, () => onSubmit(details));
 
+  const submitDetails = (value: PainDetails): void => runUnlessDoubleTap(() => onSubmit(value));
   const sessionStatus = isSaved ? 'Session ended · Reps saved' : 'Session ended';
   const footer = (
     <>
-      <Button label="Save and finish" variant="inverse" onPress={() => onSubmit(details)} />
-      <Button label="Finish without details" variant="text" onPress={() => onSubmit(NO_PAIN_DETAILS)} />
+      <Button label="Save and finish" variant="inverse" onPress={() => submitDetails(details)} />
+      <Button label="Finish without details" variant="text" onPress={() => submitDetails(NO_PAIN_DETAILS)} />
     </>
   );
   return (

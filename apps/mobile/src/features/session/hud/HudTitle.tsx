@@ -5,15 +5,17 @@ import {
   SIDE_TEXTS,
   type SessionState,
 } from '@fitness/programs';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../../components';
+import { Text, useAnnouncement } from '../../../components';
 import { FONT_FAMILIES } from '../../../theme';
+import { CheckpointFailedContext } from '../runs/CheckpointFailedContext';
 import { useSession } from '../store/SessionStoreContext';
 import { fitLineFontSize } from './textFit';
 import { useHudLayout } from './useHudLayout';
 
 const FONT_SIZE = 26;
+const CHECKPOINT_FAILED_TEXT = 'Reps not saved yet';
 
 function selectProgressText({ phase, currentSet }: SessionState): string {
   const { movement, side, setIndex, setCount } = currentSet;
@@ -30,6 +32,8 @@ export function HudTitle(): ReactNode {
   const name = useSession((state) => state.currentSet.movement.name);
   const progressText = useSession(selectProgressText);
   const secondsLeft = useSession(getSessionSecondsLeft);
+  const warningText = use(CheckpointFailedContext) ? CHECKPOINT_FAILED_TEXT : null;
+  useAnnouncement(warningText);
   const align = isLandscape ? 'left' : 'center';
   const separator = isLandscape ? '\n' : ' · ';
   return (
@@ -46,13 +50,13 @@ export function HudTitle(): ReactNode {
       <Text
         variant="caption"
         maxScale={1.15}
-        color="textSecondary"
+        color={warningText ? 'warning' : 'textSecondary'}
         align={align}
         numberOfLines={isLandscape ? 2 : 1}
         adjustsFontSizeToFit
         style={styles.progress}
       >
-        {`${progressText}${separator}${formatDuration(secondsLeft)} left`}
+        {`${warningText ?? progressText}${separator}${formatDuration(secondsLeft)} left`}
       </Text>
     </>
   );

@@ -1,4 +1,5 @@
 import { SPACING } from '@fitness/design-system';
+import type { SessionEvent } from '@fitness/programs';
 import Hand from 'lucide-react-native/icons/hand';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -6,6 +7,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession, useSessionStore } from '../store/SessionStoreContext';
+import { useDoubleTapGuard } from '../useDoubleTapGuard';
 import { ControlButton } from './ControlButton';
 import { useHudLayout } from './useHudLayout';
 
@@ -13,13 +15,15 @@ export function SessionControls(): ReactNode {
   const { dispatch } = useSessionStore();
   const { isLandscape } = useHudLayout();
   const isPaused = useSession((state) => state.pause !== null);
+  const runUnlessDoubleTap = useDoubleTapGuard();
+  const dispatchTap = (event: SessionEvent): void => runUnlessDoubleTap(() => dispatch(event));
   return (
     <View style={[styles.controls, !isLandscape && styles.row]}>
       <ControlButton
         icon={Hand}
         label="I feel pain"
         variant="danger"
-        onPress={() => dispatch({ type: 'stop', cause: 'pain' })}
+        onPress={() => dispatchTap({ type: 'stop', cause: 'pain' })}
       />
       {isPaused ? (
         <ControlButton
@@ -27,17 +31,17 @@ export function SessionControls(): ReactNode {
           isIconFilled
           label="Resume"
           variant="primary"
-          onPress={() => dispatch({ type: 'resume' })}
+          onPress={() => dispatchTap({ type: 'resume' })}
         />
       ) : (
         <ControlButton
           icon={Pause}
           isIconFilled
           label="Pause"
-          onPress={() => dispatch({ type: 'pause', cause: 'member' })}
+          onPress={() => dispatchTap({ type: 'pause', cause: 'member' })}
         />
       )}
-      <ControlButton icon={Siren} label="Got a call" onPress={() => dispatch({ type: 'stop', cause: 'call' })} />
+      <ControlButton icon={Siren} label="Got a call" onPress={() => dispatchTap({ type: 'stop', cause: 'call' })} />
     </View>
   );
 }

@@ -47,7 +47,9 @@ function createCueBanner({ text, direction }: Cue, tone: BannerTone): BannerCont
 }
 
 function createRestBanner(previousSet: SessionSet | undefined): BannerContent {
-  if (!previousSet || !isSetComplete(previousSet)) return { text: 'Exercise skipped', tone: 'idle' };
+  if (!previousSet || !isSetComplete(previousSet)) {
+    return { text: previousSet?.item?.side === 'each' ? 'Side skipped' : 'Exercise skipped', tone: 'idle' };
+  }
   const repCount = sumCounts(previousSet.prescribedCounts);
   const outcome = previousSet.item ? 'verified' : 'measured';
   return { text: `${repCount} of ${repCount} ${outcome}`, tone: 'neutral', icon: CircleCheck };

@@ -25,5 +25,5 @@ export function createAssessmentRun(member: MemberData, clock: Clock, taskId: st
     const createdAt = new Date(state.now.epochMs).toISOString();
     return member.saveAssessment({ id: assessmentId, taskId, typeId, createdAt, metrics });
   };
-  return { store, programDate: member.getToday(), sessionId: null, assessmentId, saveRecord };
+  return { store, programDate: null, sessionId: null, assessmentId, saveRecord };
 }

@@ -1,4 +1,4 @@
-import { createSessionPlan, createSessionRecord, listPlanSets, type Session } from '@fitness/programs';
+import { createSessionPlan, createSessionRecord, listPlanSets, type IsoDate, type Session } from '@fitness/programs';
 import { createRecordId } from '../../../data/createRecordId';
 import type { MemberData } from '../../../data/MemberData';
 import type { Clock } from '../../../services/Clock';
@@ -7,6 +7,7 @@ import { loadProgramDay } from './loadProgramDay';
 import type { SessionRun } from './SessionRun';
 
 export interface ProgramRun extends SessionRun {
+  programDate: IsoDate;
   sessionId: string;
 }
 
@@ -24,7 +25,6 @@ export function createProgramRun(member: MemberData, clock: Clock): ProgramRun |
     store,
     programDate,
     sessionId,
-    // A failed checkpoint does not stop the session: the next rep writes it again, and a failed save is shown.
     saveCheckpoint: () => member.saveCheckpoint(createRecord()),
     saveRecord: () => member.saveSession(createRecord()),
   };

@@ -1,71 +1,54 @@
-import { getLastPerformedSet, listSets, type PainReport, type SessionState } from '@fitness/programs';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { createRecordId } from '../../../data/createRecordId';
+import type { SessionState } from '@fitness/programs';
+import { useEffect, useState } from 'react';
 import { useMemberData } from '../../../data/hooks';
-import type { SaveResult } from '../../../data/MemberData';
+import { createRunRecorder, hasAttempts, type PainDetails } from './runRecorder';
 import type { SessionRun } from './SessionRun';
-
-export type PainDetails = Pick<PainReport, 'bodyArea' | 'score'>;
-
-export const NO_PAIN_DETAILS: PainDetails = { bodyArea: null, score: null };
 
 interface RunRecords {
   /** Null until the run ends. */
-  saveStatus: SaveResult['kind'] | null;
+  isSaved: boolean | null;
+  hasCheckpointFailed: boolean;
   retrySave: () => void;
   savePainDetails: (details: PainDetails) => void;
 }
 
-function hasAttempts(state: SessionState): boolean {
-  return listSets(state).some((set) => set.reps.length > 0);
+/** A pause repeats a failed checkpoint, and records the duration without an absence. */
+function isCheckpointDue(state: SessionState, previous: SessionState): boolean {
+  const hasNewRep = state.currentSet.reps.length > previous.currentSet.reps.length;
+  return hasNewRep || (state.pause?.cause !== previous.pause?.cause && hasAttempts(state));
 }
 
 /** Saves from the store's own listener, so that no write waits for a render. */
 export function useRunRecords(run: SessionRun): RunRecords {
   const member = useMemberData();
-  const [painReportId] = useState(() => createRecordId('painReport'));
-  const [saveStatus, setSaveStatus] = useState<RunRecords['saveStatus']>(null);
-  const painDetailsRef = useRef(NO_PAIN_DETAILS);
-  const isRecordSavedRef = useRef(false);
-
-  function savePainReport(state: SessionState): SaveResult {
-    return member.savePainReport({
-      id: painReportId,
-      sessionId: run.sessionId,
-      exerciseId: getLastPerformedSet(state).movement.id,
-      programDate: run.programDate,
-      createdAt: new Date(state.now.epochMs).toISOString(),
-      ...painDetailsRef.current,
-    });
-  }
-
-  function saveRecords(): void {
-    const state = run.store.getState();
-    isRecordSavedRef.current ||= run.saveRecord().kind === 'saved';
-    const isPainReportSaved = state.ending?.endReason !== 'pain' || savePainReport(state).kind === 'saved';
-    setSaveStatus(isRecordSavedRef.current && isPainReportSaved ? 'saved' : 'failed');
-  }
-
-  const handleChange = useEffectEvent((state: SessionState, previous: SessionState) => {
-    if (state.ending) saveRecords();
-    else if (state.currentSet.reps.length > previous.currentSet.reps.length) run.saveCheckpoint?.();
-  });
+  const [recorder] = useState(() => createRunRecorder(run, member));
+  const [isSaved, setIsSaved] = useState<boolean | null>(null);
+  const [hasCheckpointFailed, setHasCheckpointFailed] = useState(false);
 
   useEffect(() => {
-    const unsubscribe = run.store.subscribe(handleChange);
+    const { store, saveCheckpoint } = run;
+    const unsubscribe = store.subscribe((state, previous) => {
+      if (state.ending) {
+        setIsSaved(recorder.saveRecords());
+      } else if (saveCheckpoint && isCheckpointDue(state, previous)) {
+        setHasCheckpointFailed(saveCheckpoint().kind === 'failed');
+      }
+    });
     return () => {
       unsubscribe();
-      // The screen can close before the run ends, as after a camera error or a forced sign-out.
-      if (!isRecordSavedRef.current && hasAttempts(run.store.getState())) run.saveRecord();
+      // The screen can close with unsaved records, as after a camera error, a failed save or a forced sign-out.
+      const state = store.getState();
+      if (state.ending || hasAttempts(state)) recorder.saveRecords();
     };
-  }, [run]);
+  }, [recorder, run]);
 
   return {
-    saveStatus,
-    retrySave: saveRecords,
+    isSaved,
+    hasCheckpointFailed,
+    retrySave: () => setIsSaved(recorder.saveRecords()),
     savePainDetails(details) {
-      painDetailsRef.current = details;
-      saveRecords();
+      recorder.setPainDetails(details);
+      setIsSaved(recorder.saveRecords());
     },
   };
 }

@@ -27,7 +27,7 @@ export function connectFeedback(
   { speech, haptics }: Services,
   isSpeechEnabled: boolean,
 ): Unsubscribe {
-  return store.subscribe((state, previous) => {
+  const unsubscribe = store.subscribe((state, previous) => {
     if (isSilenced(state) && !isSilenced(previous)) speech.stopSpeech();
 
     const cue = state.cues.released;
@@ -39,4 +39,9 @@ export function connectFeedback(
     const hapticEffect = getHapticEffect(state, previous);
     if (hapticEffect) haptics.playEffect(hapticEffect);
   });
+  return () => {
+    unsubscribe();
+    // The cue of an ending, such as "All done.", continues over the summary.
+    if (!store.getState().ending) speech.stopSpeech();
+  };
 }

@@ -3,9 +3,10 @@ import { isCameraNeeded } from '@fitness/programs';
 import Eye from 'lucide-react-native/icons/eye';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Square from 'lucide-react-native/icons/square';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, HeroSurface, Stripe, Text, useAnnouncement } from '../../../../components';
+import { CheckpointFailedContext } from '../../runs/CheckpointFailedContext';
 import { useSession, useSessionStore } from '../../store/SessionStoreContext';
 import { DemonstrationPanel } from './DemonstrationPanel';
 import { useIsPanelCompact } from './useIsPanelCompact';
@@ -15,6 +16,8 @@ export function PausePanel(): ReactNode {
   const isCompact = useIsPanelCompact();
   const isAssessment = useSession((state) => state.currentSet.movement.kind === 'assessment');
   const statusText = useSession(isCameraNeeded) ? 'Step into view to carry on.' : 'The clock is stopped.';
+  const saveText = use(CheckpointFailedContext) ? 'Free some space to save your reps.' : 'Your reps are saved.';
+  const hasBothSides = useSession((state) => state.currentSet.item?.side === 'each');
   const [isDemonstrating, setIsDemonstrating] = useState(false);
   useAnnouncement('Paused');
 
@@ -29,7 +32,7 @@ export function PausePanel(): ReactNode {
           </Text>
           {!isCompact && <Stripe height={12} style={styles.stripe} />}
           <Text variant={isCompact ? 'caption' : 'body'} maxScale={1.5} align="center">
-            {isAssessment ? statusText : `${statusText}\nYour reps are saved.`}
+            {isAssessment ? statusText : `${statusText}\n${saveText}`}
           </Text>
         </View>
         <Button {...buttonProps} icon={Eye} label="Show me how" onPress={() => setIsDemonstrating(true)} />
@@ -37,7 +40,7 @@ export function PausePanel(): ReactNode {
           <Button
             {...buttonProps}
             icon={SkipForward}
-            label="Skip exercise"
+            label={hasBothSides ? 'Skip this side' : 'Skip exercise'}
             onPress={() => dispatch({ type: 'skipExercise' })}
           />
         )}

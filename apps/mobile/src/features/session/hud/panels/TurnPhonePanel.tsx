@@ -22,6 +22,7 @@ export function TurnPhonePanel(): ReactNode {
       </Text>
       <Text variant={isCompact ? 'caption' : 'body'} maxScale={1.5} color="textSecondary" align="center">
         {movement.placement.detail}
+        {orientation === 'landscape' && '\nRotation lock must be off.'}
       </Text>
       <Button
         label={orientation === 'landscape' ? 'Keep it upright' : 'Continue'}

@@ -31,8 +31,13 @@ export function CameraPreview({ facing, onError }: Pick<PoseCameraProps, 'facing
         onError={onError}
       />
       {isWaitingForFrame && (
-        <View style={[StyleSheet.absoluteFill, styles.centered]}>
-          <ActivityIndicator size="large" color={colors.textSecondary} aria-label="Starting the camera" />
+        <View
+          accessible
+          role="progressbar"
+          aria-label="Starting the camera"
+          style={[StyleSheet.absoluteFill, styles.centered]}
+        >
+          <ActivityIndicator size="large" color={colors.textSecondary} aria-hidden />
         </View>
       )}
       <SkeletonOverlay view={preview} isMirrored={facing === 'front'} />

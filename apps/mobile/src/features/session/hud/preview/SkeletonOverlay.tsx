@@ -18,7 +18,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 function selectSkeletonPose({ frame, status }: SessionState): SkeletonPose | null {
   if (!frame) return null;
   const { hint, nearSide, trackedLandmarks } = status;
-  return hint ? { frame, nearSide: null, trackedLandmarks: [] } : { frame, nearSide, trackedLandmarks };
+  return hint ? { frame, nearSide: null, trackedLandmarks: null } : { frame, nearSide, trackedLandmarks };
 }
 
 interface LayerProps extends PathProps {

@@ -23,8 +23,8 @@ const SIDE_CHAINS: Record<Side, LandmarkName[]> = {
 
 export interface SkeletonPose {
   frame: PoseFrame;
-  /** The three landmarks of the tracked angle. Empty while the position check fails. */
-  trackedLandmarks: readonly LandmarkName[];
+  /** The three landmarks of the tracked angle. Null while the position check fails. */
+  trackedLandmarks: readonly LandmarkName[] | null;
   nearSide: Side | null;
 }
 
