@@ -1,4 +1,4 @@
-import type { EndReason, Session, StopDetail } from '@fitness/programs';
+import { getSessionOutcome, SESSION_OUTCOME_LABELS, type Session, type SessionOutcome } from '@fitness/programs';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Hand from 'lucide-react-native/icons/hand';
@@ -9,15 +9,16 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { Chip, type Tone } from '../../components';
 
-const CHIPS: Record<EndReason | StopDetail, { label: string; tone: Tone; icon: LucideIcon }> = {
-  completed: { label: 'Completed', tone: 'accent', icon: Check },
-  timeLimit: { label: 'Time limit reached', tone: 'warning', icon: Timer },
-  pain: { label: 'Stopped for pain', tone: 'danger', icon: Hand },
-  userStopped: { label: 'Ended early', tone: 'neutral', icon: Square },
-  call: { label: 'Got a call', tone: 'neutral', icon: Siren },
-  interrupted: { label: 'Interrupted', tone: 'neutral', icon: Pause },
+const CHIP_STYLES: Record<SessionOutcome, { tone: Tone; icon: LucideIcon }> = {
+  completed: { tone: 'accent', icon: Check },
+  timeLimit: { tone: 'warning', icon: Timer },
+  pain: { tone: 'danger', icon: Hand },
+  userStopped: { tone: 'neutral', icon: Square },
+  call: { tone: 'neutral', icon: Siren },
+  interrupted: { tone: 'neutral', icon: Pause },
 };
 
 export function EndReasonChip({ session }: { session: Pick<Session, 'endReason' | 'stopDetail'> }): ReactNode {
-  return <Chip {...CHIPS[session.stopDetail ?? session.endReason]} />;
+  const outcome = getSessionOutcome(session);
+  return <Chip label={SESSION_OUTCOME_LABELS[outcome]} {...CHIP_STYLES[outcome]} />;
 }

@@ -1,6 +1,6 @@
-import { listSets, sumCounts, type SessionState } from '@fitness/programs';
+import { formatCount, listSets, sumCounts, type SessionState } from '@fitness/programs';
 import type { ReactNode } from 'react';
-import { formatCount, Text } from '../../../components';
+import { Text } from '../../../components';
 import { useSession } from '../store/SessionStoreContext';
 
 const NUMBER_PATTERN = /(\d+)/;
