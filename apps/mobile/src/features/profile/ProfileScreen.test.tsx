@@ -98,6 +98,16 @@ describe('"Sync now"', () => {
   });
 });
 
+it('dates a sync before the shift change by the calendar', async () => {
+  const shiftSchedule = { pattern: [1, 0, 0], anchorDate: '2027-01-13', dayStartHour: 7, flippedDates: [] };
+  const epochMs = Date.parse('2027-01-14T06:59:00-08:00');
+  const { clock } = await renderSignedInApp('/profile', { profile: { shiftSchedule } }, { epochMs });
+
+  await act(async () => clock.advanceBy(120_000));
+
+  expect(screen.getByText('Last sync Jan 14')).toBeOnTheScreen();
+});
+
 describe('leaving', () => {
   it('says that pending records stay on the phone before signing out', async () => {
     await renderSignedInApp('/profile', TWO_PENDING);
