@@ -55,6 +55,7 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks Array.prototype.toSorted.' },
+        { object: 'router', property: 'push', message: 'Use router.navigate: a double tap pushes the screen twice.' },
       ],
     },
   },
