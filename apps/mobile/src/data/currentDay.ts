@@ -1,7 +1,7 @@
 import { addDays, getMemberDate, getScheduleOn, type DayBoundary, type IsoDate } from '@fitness/programs';
 import { getIsoDateTime } from '../database/getIsoDateTime';
 import type { MemberStorage } from '../database/LocalStore';
-import { listActivations } from '../database/repositories/activations';
+import { listScheduleActivations } from '../database/repositories/activations';
 
 // The program date trails the UTC date by at most one day for the time zone and one for the shift-change hour.
 const MAX_DAYS_BEHIND_UTC = 2;
@@ -9,8 +9,9 @@ const MAX_DAYS_BEHIND_UTC = 2;
 /** Returns the member's program date, and the boundary at which that day ends. */
 export function readCurrentDay({ userId, store, clock }: MemberStorage): { today: IsoDate; dayBoundary: DayBoundary } {
   const earliestDate = addDays(getIsoDateTime(clock).slice(0, 10), -MAX_DAYS_BEHIND_UTC);
-  const activations = store.read((database) => listActivations(database, userId, earliestDate));
+  const scheduleActivations = store.read((database) => listScheduleActivations(database, userId, earliestDate));
   const timeZone = clock.getTimeZone();
-  const today = getMemberDate(activations, clock.getEpochMs(), timeZone);
-  return { today, dayBoundary: { timeZone, dayStartHour: getScheduleOn(activations, today)?.dayStartHour ?? 0 } };
+  const today = getMemberDate({ scheduleActivations }, clock.getEpochMs(), timeZone);
+  const dayStartHour = getScheduleOn({ scheduleActivations }, today)?.dayStartHour ?? 0;
+  return { today, dayBoundary: { timeZone, dayStartHour } };
 }

@@ -2,6 +2,7 @@ import { getProgramOn, getScheduleOn } from '@fitness/programs';
 import { expect, it } from 'vitest';
 import { launchSeededApp } from '../../test/data/launchSeededApp';
 import { createSampleProgram, createSampleSession } from '../../test/data/sampleRecords';
+import { TEST_EPOCH_MS } from '../../test/fakes/testServices';
 import type { MemberData } from './MemberData';
 
 const HOUR_MS = 3_600_000;
@@ -10,6 +11,10 @@ const SCHEDULE = { pattern: [1, 0, 0], anchorDate: '2027-01-14', dayStartHour: 7
 function getCurrentVersion(member: MemberData) {
   const today = member.getToday();
   return getProgramOn(member.getHistory({ startDate: today, endDate: today }), today)?.version;
+}
+
+function getStoredSchedule(member: MemberData, date: string) {
+  return getScheduleOn(member.getHistory({ startDate: date, endDate: date }), date);
 }
 
 async function launchWithPublishedUpdate({ activeFrom = '2027-01-14', sessions = [] } = {}) {
@@ -74,6 +79,62 @@ it('applies a shift schedule that the clinician set from today, and not to earli
 
   await member.syncNow();
 
-  const history = member.getHistory({ startDate: '2027-01-13', endDate: '2027-01-14' });
-  expect([getScheduleOn(history, '2027-01-13'), getScheduleOn(history, '2027-01-14')]).toEqual([null, SCHEDULE]);
+  expect([getStoredSchedule(member, '2027-01-13'), getStoredSchedule(member, '2027-01-14')]).toEqual([null, SCHEDULE]);
+});
+
+it('notifies subscribers at midnight once the shift schedule is removed', async () => {
+  const { appData, member, services } = await launchSeededApp({ profile: { shiftSchedule: SCHEDULE } });
+  member.updatePreferences({ shiftSchedule: null });
+  const notifiedDates = new Set();
+  appData.subscribe(() => notifiedDates.add(member.getToday()));
+
+  services.clock.advanceBy(10 * HOUR_MS);
+
+  expect([...notifiedDates]).toEqual(['2027-01-15']);
+});
+
+it('activates a version today that was first activated while the clock was ahead', async () => {
+  const { member, services } = await launchWithPublishedUpdate();
+  services.clock.setEpochMs(Date.parse('2027-03-01T20:00:00Z'));
+  await member.syncNow();
+
+  services.clock.setEpochMs(TEST_EPOCH_MS);
+  await member.syncNow();
+
+  expect(getCurrentVersion(member)).toBe(2);
+});
+
+it('keeps the highest version in effect when a lower one has a later effectiveDate', async () => {
+  const { member } = await launchSeededApp({
+    programs: [createSampleProgram(), createSampleProgram({ version: 2 })],
+    programActivations: [
+      { version: 2, effectiveDate: '2027-01-05' },
+      { version: 1, effectiveDate: '2027-01-10' },
+    ],
+  });
+
+  const history = member.getHistory({ startDate: '2027-01-12', endDate: '2027-01-12' });
+
+  expect(getProgramOn(history, '2027-01-12')?.version).toBe(2);
+});
+
+it('does not return to a shift schedule that was set while the clock was ahead', async () => {
+  const { member, services } = await launchSeededApp();
+  services.clock.setEpochMs(Date.parse('2027-03-01T20:00:00Z'));
+  member.updatePreferences({ shiftSchedule: { ...SCHEDULE, pattern: [1, 0] } });
+
+  services.clock.setEpochMs(TEST_EPOCH_MS);
+  member.updatePreferences({ shiftSchedule: SCHEDULE });
+
+  expect(getStoredSchedule(member, '2027-03-02')).toEqual(SCHEDULE);
+});
+
+it('does not apply the shift schedule to past days when the clock is reset', async () => {
+  const { member, services } = await launchSeededApp();
+  member.updatePreferences({ shiftSchedule: SCHEDULE });
+
+  services.clock.setEpochMs(Date.parse('2000-01-01T20:00:00Z'));
+  await member.syncNow();
+
+  expect(getStoredSchedule(member, '2027-01-13')).toBeNull();
 });

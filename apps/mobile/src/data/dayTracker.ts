@@ -1,4 +1,4 @@
-import { addDays, getEpochMsInProgramDay, type DayBoundary, type IsoDate } from '@fitness/programs';
+import { addDays, getEpochMsInProgramDay } from '@fitness/programs';
 import type { MemberStorage } from '../database/LocalStore';
 import type { Unsubscribe } from '../services/subscription';
 import { activateChanges } from './activateChanges';
@@ -20,7 +20,8 @@ export function createDayTracker(storage: MemberStorage, onChange: () => void): 
   let cancelTimer: Unsubscribe | null = null;
   let isStopped = false;
 
-  function scheduleNextRefresh(today: IsoDate, dayBoundary: DayBoundary): void {
+  function scheduleNextRefresh(): void {
+    const { today, dayBoundary } = readCurrentDay(storage);
     const startTime = { hour: dayBoundary.dayStartHour, minute: 0 };
     const boundaryEpochMs = getEpochMsInProgramDay(addDays(today, 1), startTime, dayBoundary);
     cancelTimer?.();
@@ -29,13 +30,13 @@ export function createDayTracker(storage: MemberStorage, onChange: () => void): 
 
   function refreshDay(): void {
     if (isStopped) return;
-    const { today, dayBoundary } = readCurrentDay(storage);
+    const { today } = readCurrentDay(storage);
     // After a failed write the previous program and snapshot stay valid, and the next refresh repeats the write.
     attemptSave(() => {
       if (holds.size === 0) activateChanges(storage, today);
       updateStreakSnapshot(storage, today);
     });
-    scheduleNextRefresh(today, dayBoundary);
+    scheduleNextRefresh();
     onChange();
   }
 

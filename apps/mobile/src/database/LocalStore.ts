@@ -7,7 +7,7 @@ export interface LocalStore {
   read: <Result>(operation: (database: Database) => Result) => Result;
   /** Runs `operation` in one transaction, then notifies subscribers. */
   write: <Result>(operation: (transaction: Database) => Result) => Result;
-  /** As `write`, for changes to the member's user row, programs or activations. It also updates the journal. */
+  /** As `write`, for changes to anything in a `MemberSnapshot`. It also updates the journal. */
   writeMember: (userId: string, operation: (transaction: Database) => void) => void;
   eraseMember: (userId: string) => void;
 }

@@ -11,7 +11,7 @@ import {
 } from './journal';
 import { reportLostRecord } from './lostRecords';
 import type { RecordReference } from './recordTypes';
-import { readMemberSnapshot, restoreMemberSnapshot } from './repositories/memberSnapshots';
+import { readMemberSnapshot, restoreMemberSnapshot, type MemberSnapshot } from './repositories/memberSnapshots';
 import { hasOutboxItem, listOutboxItems } from './repositories/outbox';
 import { enqueueRecord, findRecord } from './repositories/records';
 import { updateSyncProgress } from './repositories/syncProgress';
@@ -43,6 +43,16 @@ export function repairJournal(database: Database, files: FileStore): void {
   }
 }
 
+function replaySnapshot(database: Database, files: FileStore, snapshot: MemberSnapshot, now: IsoDateTime): void {
+  // A report's own file can be newer. If that file is damaged, the snapshot's copy must not hide the loss.
+  const pendingIds = new Set(listJournalReferences(files, 'record').map(({ recordId }) => recordId));
+  const unreviewedPainReports = snapshot.unreviewedPainReports.filter(({ id }) => !pendingIds.has(id));
+  database.transaction((transaction) => {
+    restoreMemberSnapshot(transaction, { ...snapshot, unreviewedPainReports });
+    updateSyncProgress(transaction, snapshot.user.userId, { repairedAt: now });
+  });
+}
+
 function replayRecord(database: Database, files: FileStore, reference: RecordReference, now: IsoDateTime): void {
   const { userId, recordId } = reference;
   const taggedRecord = readJournalRecord(files, reference, 'record');
@@ -62,11 +72,7 @@ function replayRecord(database: Database, files: FileStore, reference: RecordRef
  */
 export function replayJournal(database: Database, files: FileStore, now: IsoDateTime): void {
   for (const snapshot of listJournalSnapshots(files)) {
-    if (findUser(database, snapshot.user.userId)) continue;
-    database.transaction((transaction) => {
-      restoreMemberSnapshot(transaction, snapshot);
-      updateSyncProgress(transaction, snapshot.user.userId, { repairedAt: now });
-    });
+    if (!findUser(database, snapshot.user.userId)) replaySnapshot(database, files, snapshot, now);
   }
   for (const reference of listJournalReferences(files, 'record')) replayRecord(database, files, reference, now);
 }

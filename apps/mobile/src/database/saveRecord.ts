@@ -4,12 +4,17 @@ import type { MemberStorage } from './LocalStore';
 import { reportLostRecord } from './lostRecords';
 import { createRecordReference, type TaggedRecord } from './recordTypes';
 import { enqueueRecord, findRecord } from './repositories/records';
+import { updateSyncProgress } from './repositories/syncProgress';
 
 /** The journal is written first: if the transaction never commits, the next launch completes the save from there. */
 export function saveRecord({ userId, store, clock }: MemberStorage, taggedRecord: TaggedRecord): void {
   writeJournalRecord(store.files, userId, taggedRecord, 'record');
   const options = { nextTryAt: getIsoDateTime(clock), isRecovered: false };
-  store.write((transaction) => enqueueRecord(transaction, userId, taggedRecord, options));
+  store.writeMember(userId, (transaction) => {
+    enqueueRecord(transaction, userId, taggedRecord, options);
+    // An earlier request to delete the account does not cover this record.
+    updateSyncProgress(transaction, userId, { isDeletionUnconfirmed: false });
+  });
   deleteJournalRecord(store.files, createRecordReference(userId, taggedRecord), 'checkpoint');
 }
 

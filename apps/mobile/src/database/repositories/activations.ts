@@ -4,42 +4,59 @@ import type { Database } from '../../services/storage';
 import type { Activations } from '../profileTypes';
 import { programActivations, scheduleActivations } from '../schema';
 import { invalidateStreakSnapshot } from './streakSnapshots';
+import { getUser, updateUser } from './users';
 
 type ActivationTable = typeof programActivations | typeof scheduleActivations;
 
-/** Matches the activation that applies on `startDate` and all later ones, or every one without `startDate`. */
-function createCondition(
-  database: Database,
-  table: ActivationTable,
-  userId: string,
-  startDate?: IsoDate,
-): SQL | undefined {
-  const isOwned = eq(table.userId, userId);
-  if (startDate === undefined) return isOwned;
-  const firstDate = database
-    .select({ effectiveDate: max(table.effectiveDate) })
-    .from(table)
-    .where(and(isOwned, lte(table.effectiveDate, startDate)));
-  return and(isOwned, gte(table.effectiveDate, sql`coalesce(${firstDate}, ${startDate})`));
-}
-
-export function listActivations(database: Database, userId: string, startDate?: IsoDate): Activations {
-  const programRows = database
+/** Oldest first. The highest version in effect applies, so no activation can be left out by its date. */
+export function listProgramActivations(database: Database, userId: string): ProgramActivation[] {
+  return database
     .select()
     .from(programActivations)
-    .where(createCondition(database, programActivations, userId, startDate))
+    .where(eq(programActivations.userId, userId))
     .orderBy(programActivations.effectiveDate)
-    .all();
-  const scheduleRows = database
+    .all()
+    .map(({ activation }) => activation);
+}
+
+/** Matches the activation that applies on `startDate` and all later ones. */
+function matchSchedulesFrom(database: Database, userId: string, startDate: IsoDate): SQL {
+  const firstDate = database
+    .select({ effectiveDate: max(scheduleActivations.effectiveDate) })
+    .from(scheduleActivations)
+    .where(and(eq(scheduleActivations.userId, userId), lte(scheduleActivations.effectiveDate, startDate)));
+  return gte(scheduleActivations.effectiveDate, sql`coalesce(${firstDate}, ${startDate})`);
+}
+
+/** Oldest first. With `startDate`, activations that were superseded by then are left out. */
+export function listScheduleActivations(database: Database, userId: string, startDate?: IsoDate): ScheduleActivation[] {
+  const dateCondition = startDate === undefined ? undefined : matchSchedulesFrom(database, userId, startDate);
+  return database
     .select()
     .from(scheduleActivations)
-    .where(createCondition(database, scheduleActivations, userId, startDate))
+    .where(and(eq(scheduleActivations.userId, userId), dateCondition))
     .orderBy(scheduleActivations.effectiveDate)
-    .all();
-  return {
-    programActivations: programRows.map(({ activation }) => activation),
-    scheduleActivations: scheduleRows.map(({ activation }) => activation),
-  };
+    .all()
+    .map(({ activation }) => activation);
+}
+
+/** Deletes the activations of `version`, including those that await upload. */
+export function deleteProgramActivations(database: Database, userId: string, version: number): void {
+  const activations = listProgramActivations(database, userId).filter((activation) => activation.version === version);
+  for (const { effectiveDate } of activations) {
+    database
+      .delete(programActivations)
+      .where(and(eq(programActivations.userId, userId), eq(programActivations.effectiveDate, effectiveDate)))
+      .run();
+    invalidateStreakSnapshot(database, userId, effectiveDate);
+  }
+  const { unsyncedActivations } = getUser(database, userId);
+  const otherActivations = unsyncedActivations.programActivations.filter(
+    (activation) => activation.version !== version,
+  );
+  updateUser(database, userId, {
+    unsyncedActivations: { ...unsyncedActivations, programActivations: otherActivations },
+  });
 }
 
 function upsertRows(

@@ -1,6 +1,6 @@
-import type { DateRange, TrainingHistory } from '@fitness/programs';
+import { getHighestVersion, type DateRange, type TrainingHistory } from '@fitness/programs';
 import type { Database } from '../../services/storage';
-import { listActivations } from './activations';
+import { listProgramActivations, listScheduleActivations } from './activations';
 import { listPainReports } from './painReports';
 import { listPrograms } from './programs';
 import { listSessions } from './sessions';
@@ -9,12 +9,15 @@ import { getUser } from './users';
 /** Returns the sessions of `range`, and everything else that applies from `range.startDate` onward. */
 export function getHistory(database: Database, userId: string, range: DateRange): TrainingHistory {
   const { profile, excusedRanges } = getUser(database, userId);
-  const activations = listActivations(database, userId, range.startDate);
-  const activatedVersions = activations.programActivations.map(({ version }) => version);
+  const programActivations = listProgramActivations(database, userId);
+  const firstVersion = getHighestVersion(
+    programActivations.filter(({ effectiveDate }) => effectiveDate <= range.startDate),
+  );
   return {
     signUpDate: profile.signUpDate,
-    programs: listPrograms(database, userId, activatedVersions.length > 0 ? Math.min(...activatedVersions) : 0),
-    ...activations,
+    programs: listPrograms(database, userId, firstVersion),
+    programActivations: programActivations.filter(({ version }) => version >= firstVersion),
+    scheduleActivations: listScheduleActivations(database, userId, range.startDate),
     excusedRanges,
     painReports: listPainReports(database, userId),
     sessions: listSessions(database, userId, range),
