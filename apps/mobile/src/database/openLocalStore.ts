@@ -8,7 +8,7 @@ import { migrateDatabase } from './migrateDatabase';
 import { repairJournal, replayJournal } from './recovery';
 import { readMemberSnapshot } from './repositories/memberSnapshots';
 import { deleteUserRows } from './repositories/users';
-import { verifyDatabase } from './verifyDatabase';
+import { verifyDatabase, verifyWithoutSyncedSessions } from './verifyDatabase';
 
 type StorageServices = Pick<Services, 'clock' | 'databaseFile' | 'journalFiles'>;
 
@@ -19,11 +19,14 @@ interface StoreListeners {
 }
 
 /** Returns null when the database fails to open, to migrate or to verify. */
-function openIntactDatabase({ databaseFile }: StorageServices): Database | null {
+function openIntactDatabase(
+  { databaseFile }: StorageServices,
+  verifyContent: (database: Database) => void,
+): Database | null {
   try {
     const database = databaseFile.openDatabase();
     migrateDatabase(database);
-    verifyDatabase(database);
+    verifyContent(database);
     return database;
   } catch {
     return null;
@@ -54,7 +57,7 @@ function rebuildDatabase(services: StorageServices): Database {
 }
 
 function openDatabase(services: StorageServices): Database {
-  const database = openIntactDatabase(services);
+  const database = openIntactDatabase(services, verifyWithoutSyncedSessions);
   if (!database) return rebuildDatabase(services);
   repairJournal(database, services.journalFiles);
   replayJournal(database, services.journalFiles, getIsoDateTime(services.clock));
@@ -65,13 +68,17 @@ function openDatabase(services: StorageServices): Database {
 export function openLocalStore(services: StorageServices, { onWrite, onRebuild }: StoreListeners): LocalStore {
   const files = services.journalFiles;
   let database = openDatabase(services);
+  // A rebuild that fails midway can leave `database` closed and an intact but incomplete file in its place.
+  let isRebuildIncomplete = false;
 
   function runWithRecovery<Result>(operation: (database: Database) => Result): Result {
     try {
       return operation(database);
     } catch (error) {
-      if (openIntactDatabase(services)) throw error;
+      if (!isRebuildIncomplete && openIntactDatabase(services, verifyDatabase)) throw error;
+      isRebuildIncomplete = true;
       database = rebuildDatabase(services);
+      isRebuildIncomplete = false;
       onRebuild();
       return operation(database);
     }

@@ -1,9 +1,19 @@
-import { getProgramOn } from '@fitness/programs';
+import { getProgramOn, isPainAdviceActive } from '@fitness/programs';
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { launchApp, launchSeededApp, waitForSync } from '../../test/data/launchSeededApp';
-import { createSampleAssessment, createSampleProgram, createSampleSession } from '../../test/data/sampleRecords';
-import { damageJournalFiles, destroyDatabase, replaceDatabaseText } from '../../test/data/storageFaults';
+import {
+  createSampleAssessment,
+  createSamplePainReport,
+  createSampleProgram,
+  createSampleSession,
+} from '../../test/data/sampleRecords';
+import {
+  damageJournalFiles,
+  destroyDatabase,
+  replaceDatabaseText,
+  throwDiskFullError,
+} from '../../test/data/storageFaults';
 import { openAppData } from '../data/openAppData';
 import { assessments } from './schema';
 
@@ -120,6 +130,19 @@ it('restores the program without a connection', async () => {
   expect(getProgramOn(history, '2027-01-14')).toEqual(createSampleProgram());
 });
 
+it('restores the pain advice of a synced report without a connection', async () => {
+  const app = await launchSeededApp();
+  app.member.savePainReport(createSamplePainReport());
+  await waitForSync(app.appData);
+  app.services.connectivity.setValue(false);
+  destroyDatabase(app.services);
+
+  const { member } = await launchApp(app.services);
+
+  const { painReports } = member.getHistory({ startDate: '2027-01-14', endDate: '2027-01-14' });
+  expect(isPainAdviceActive(painReports, '2027-01-14')).toBe(true);
+});
+
 it('keeps an unsynced preference through a rebuild', async () => {
   const { member, services, api } = await closeAppWithPendingAssessment();
   member.updatePreferences({ spokenFeedbackDefault: false });
@@ -159,6 +182,43 @@ it('rebuilds a database that breaks while the app runs, and completes the save',
   await waitForSync(appData);
 
   expect(member.findSession('s1').syncState).toBe('synced');
+});
+
+it('completes a repeated save after a rebuild has failed midway', async () => {
+  const { member, services } = await launchSeededApp();
+  const { openDatabase } = services.databaseFile;
+  openDatabase().run(sql`drop table sessions`);
+  services.databaseFile.openDatabase = throwDiskFullError;
+  const firstResult = member.saveSession(createSampleSession({ id: 's1' }));
+
+  services.databaseFile.openDatabase = openDatabase;
+  const secondResult = member.saveSession(createSampleSession({ id: 's1' }));
+
+  expect([firstResult, secondResult]).toEqual([{ kind: 'failed' }, { kind: 'saved' }]);
+});
+
+it('sends the journal copy of a pending session that has one changed digit', async () => {
+  const { appData, member, services, api } = await launchSeededApp();
+  member.saveSession(createSampleSession({ durationSeconds: 360 }));
+  appData.close();
+  replaceDatabaseText(services, '"durationSeconds":360', '"durationSeconds":860');
+
+  await launchApp(services);
+
+  expect(api.listRequests('POST /sessions')).toMatchObject([{ body: { durationSeconds: 360 } }]);
+});
+
+it('downloads a synced session again once a read finds it damaged', async () => {
+  const sessions = [createSampleSession({ id: 's1', programDate: '2027-01-05', durationSeconds: 360 })];
+  const { services, api } = await launchSeededApp({ sessions });
+  replaceDatabaseText(services, '"durationSeconds":360', '"durationSeconds":860');
+  const { appData, member } = await launchApp(services);
+  api.syncPage.sessions = sessions;
+
+  const sessionBeforeSync = member.findSession('s1');
+  await waitForSync(appData);
+
+  expect([sessionBeforeSync, member.findSession('s1')]).toMatchObject([null, { durationSeconds: 360 }]);
 });
 
 it('does not rebuild an intact database', async () => {

@@ -1,5 +1,5 @@
 import { hasValidChecksum } from '@fitness/api-contract';
-import { and, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { and, getTableColumns, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../services/storage';
 import * as schema from './schema';
@@ -10,13 +10,13 @@ function verifyStructure(database: Database): void {
 }
 
 /** Reading a checksummed column verifies it. */
-function verifyRows(database: Database, table: SQLiteTable): void {
+function verifyRows(database: Database, table: SQLiteTable, rowFilter?: SQL): void {
   // SQLite reads an unknown quoted name as a string. The qualified names in WHERE make a renamed column an error.
   const conditions = Object.values(getTableColumns(table)).map(isNotNull);
   database
     .select()
     .from(table)
-    .where(and(...conditions))
+    .where(and(rowFilter, ...conditions))
     .all();
 }
 
@@ -26,9 +26,21 @@ function verifyAssessmentChecksums(database: Database): void {
   }
 }
 
+/**
+ * Throws when the file's structure or any value outside the synced sessions is damaged. Those make up nearly all of a
+ * long history, the server has a copy, and each is verified whenever it is read.
+ */
+export function verifyWithoutSyncedSessions(database: Database): void {
+  const { sessions, ...otherTables } = schema;
+  const pendingIds = database.select({ recordId: schema.outboxItems.recordId }).from(schema.outboxItems);
+  verifyStructure(database);
+  for (const table of Object.values(otherTables)) verifyRows(database, table);
+  verifyRows(database, sessions, inArray(sessions.id, pendingIds));
+  verifyAssessmentChecksums(database);
+}
+
 /** Throws when the file's structure or any stored value is damaged. */
 export function verifyDatabase(database: Database): void {
-  verifyStructure(database);
-  for (const table of Object.values(schema)) verifyRows(database, table);
-  verifyAssessmentChecksums(database);
+  verifyWithoutSyncedSessions(database);
+  verifyRows(database, schema.sessions);
 }

@@ -27,3 +27,7 @@ export function failInserts({ databaseFile }: Services, tableName: string): () =
   database.run(sql.raw(`create temporary trigger disk_full before insert on ${tableName} begin ${failure}; end`));
   return () => database.run(sql`drop trigger disk_full`);
 }
+
+export function throwDiskFullError(): never {
+  throw new Error('database or disk is full');
+}
