@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { openAppData } from '../../apps/mobile/src/data/openAppData';
 import { waitForSync } from '../../apps/mobile/test/data/launchSeededApp';
 import { createSampleSession } from '../../apps/mobile/test/data/sampleRecords';
 import type { FakeServices } from '../../apps/mobile/test/fakes/fakeServices';
@@ -11,8 +12,11 @@ import {
   TEST_PASSWORD,
 } from '../../apps/server/test/support/factories';
 import { useTestServer } from '../../apps/server/test/support/useTestServer';
+import { failRequest } from './support/injectedFetch';
 import { listServerRecords } from './support/serverRecords';
 import { installAndSignIn, installApp, signInMember } from './support/signedInPhone';
+
+const YEAR_MS = 365 * 86_400_000;
 
 const server = useTestServer();
 
@@ -116,6 +120,14 @@ describe('deleting the account', () => {
     return Buffer.from(databaseFile.readBytes() ?? []).toString('latin1') + journalTexts.join();
   }
 
+  function interceptDeletion(
+    services: FakeServices,
+    handleDeletion: (sendRequest: () => Promise<Response>) => Promise<Response>,
+  ) {
+    const { fetch } = services;
+    services.fetch = (request) => (request.method === 'DELETE' ? handleDeletion(() => fetch(request)) : fetch(request));
+  }
+
   it("leaves none of the member's data on the server or in the phone's files", async () => {
     const { account, appData, member, services } = await signInNewMember();
     member.saveSession(createSampleSession());
@@ -138,7 +150,7 @@ describe('deleting the account', () => {
 
   it('is not reported as done when the sign-in has expired', async () => {
     const { appData } = await signInNewMember();
-    server.clock.advanceBy(365 * 86_400_000);
+    server.clock.advanceBy(YEAR_MS);
 
     const result = await appData.account.deleteAccount();
 
@@ -148,15 +160,65 @@ describe('deleting the account', () => {
     ]);
   });
 
-  it('erases the local copy at the next sync when the response was lost', async () => {
-    const { appData, member, services } = await signInNewMember();
+  it('is not reported as done when the sign-in expires after an offline attempt', async () => {
+    const { appData, services } = await signInNewMember();
     const { fetch } = services;
-    services.fetch = (request) => fetch(request).then(() => Promise.reject(new TypeError('Network request failed')));
+    services.fetch = failRequest;
     await appData.account.deleteAccount();
     services.fetch = fetch;
+    server.clock.advanceBy(YEAR_MS);
+
+    expect(await appData.account.deleteAccount()).toEqual({ kind: 'failed' });
+  });
+
+  it('erases the local copy, with its pending records, at the next sync when the response was lost', async () => {
+    const { appData, member, services } = await signInNewMember();
+    const { fetch } = services;
+    services.fetch = failRequest;
+    member.saveSession(createSampleSession());
+    await waitForSync(appData);
+    services.fetch = fetch;
+    interceptDeletion(services, (sendRequest) => sendRequest().then(failRequest));
+    await appData.account.deleteAccount();
 
     await member.syncNow();
 
+    expect(readStorageText(services)).not.toMatch(/Alex Sample|repsVerified/);
+  });
+
+  it('is reported as done by a second attempt when the first response was lost', async () => {
+    const { appData, services } = await signInNewMember();
+    interceptDeletion(services, (sendRequest) => sendRequest().then(failRequest));
+    await appData.account.deleteAccount();
+
+    expect(await appData.account.deleteAccount()).toEqual({ kind: 'deleted' });
+  });
+
+  it('erases the local copy at the next launch when the app was killed before the response', async () => {
+    const { appData, services } = await signInNewMember();
+    await new Promise((resolve) => {
+      interceptDeletion(services, (sendRequest) => {
+        resolve(sendRequest());
+        return new Promise(() => {});
+      });
+      void appData.account.deleteAccount();
+    });
+
+    await waitForSync(await openAppData(services));
+
     expect(readStorageText(services)).not.toContain('Alex Sample');
+  });
+
+  it('keeps a record that was saved after a failed attempt when the sign-in then expires', async () => {
+    const { account, appData, member, services } = await signInNewMember();
+    interceptDeletion(services, failRequest);
+    await appData.account.deleteAccount();
+    server.clock.advanceBy(YEAR_MS);
+    member.saveSession(createSampleSession({ id: 's1' }));
+    await waitForSync(appData);
+
+    await signInMember(appData, account);
+
+    expect(await listServerRecords(server, account)).toMatchObject([{ id: 's1' }]);
   });
 });

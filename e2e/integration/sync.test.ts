@@ -8,12 +8,11 @@ import {
 import { readSavedRecords } from '../../apps/mobile/test/data/seedSignedInMember';
 import { createSignedInMember, createTestHistory } from '../../apps/server/test/support/factories';
 import { useTestServer } from '../../apps/server/test/support/useTestServer';
+import { failRequest } from './support/injectedFetch';
 import { listServerRecords } from './support/serverRecords';
 import { installAndSignIn, installApp, signInMember } from './support/signedInPhone';
 
 const server = useTestServer();
-
-const failRequest = () => Promise.reject(new TypeError('Network request failed'));
 
 it('ends with one synced record when the server stores a session and the response is lost', async () => {
   const account = await createSignedInMember(server);

@@ -14,3 +14,8 @@ export function createInjectedFetch({ server }: TestServer): Services['fetch'] {
     return new Response(response.body, { status: response.statusCode });
   };
 }
+
+/** Rejects as `fetch` does without a connection. */
+export function failRequest(): Promise<never> {
+  return Promise.reject(new TypeError('Network request failed'));
+}

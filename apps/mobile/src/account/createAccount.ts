@@ -1,11 +1,9 @@
 import { acknowledgementSchema } from '@fitness/api-contract';
 import type { LocalStore } from '../database/LocalStore';
-import { updateSyncProgress } from '../database/repositories/syncProgress';
-import { findUser } from '../database/repositories/users';
 import type { Clock } from '../services/Clock';
 import type { ApiClient } from '../sync/api/apiClient';
-import type { Account, AccountState, DeleteAccountResult } from './Account';
-import { getRequestFailure } from './requestFailures';
+import type { Account, AccountState } from './Account';
+import { deleteAccount } from './deleteAccount';
 import { SAFETY_NOTICE_VERSION } from './safetyNoticeVersion';
 import { createSignedOutActions } from './signedOutActions';
 import type { SignInManager } from './signInManager';
@@ -36,25 +34,6 @@ export function createAccount({ store, apiClient, signInManager, clock }: Accoun
     await signInManager.endSignIn(null);
   }
 
-  async function deleteAccount(): Promise<DeleteAccountResult> {
-    const member = signInManager.getMember();
-    if (!member) return { kind: 'failed' };
-    const { userId, memberClient } = member;
-
-    const result = await memberClient.sendRequest({
-      responseSchema: acknowledgementSchema,
-      callEndpoint: (client, init) => client.DELETE('/me', init),
-    });
-    if (result.kind === 'ok') {
-      await signInManager.eraseSignedInMember();
-      return { kind: 'deleted' };
-    }
-    // If an earlier request deleted the account, this one's refused tokens have already erased the local copy.
-    if (!store.read((database) => findUser(database, userId))) return { kind: 'deleted' };
-    store.write((transaction) => updateSyncProgress(transaction, userId, { isDeletionUnconfirmed: true }));
-    return getRequestFailure(result);
-  }
-
   return {
     ...createSignedOutActions(apiClient, signInManager, clock),
     getState,
@@ -62,6 +41,6 @@ export function createAccount({ store, apiClient, signInManager, clock }: Accoun
       if (!signInManager.getMember()) void signInManager.endSignIn(null);
     },
     signOut,
-    deleteAccount: () => deleteAccount().catch(() => ({ kind: 'failed' })),
+    deleteAccount: () => deleteAccount(store, signInManager).catch(() => ({ kind: 'failed' })),
   };
 }

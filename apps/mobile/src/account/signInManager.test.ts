@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { launchSeededApp } from '../../test/data/launchSeededApp';
+import { launchApp, launchSeededApp } from '../../test/data/launchSeededApp';
+import { throwDiskFullError } from '../../test/data/storageFaults';
 import { createErrorResponse } from '../../test/data/stubApi';
 import { createTestServices } from '../../test/fakes/testServices';
 import { openAppData } from '../data/openAppData';
@@ -51,4 +52,16 @@ it('accepts the safety notice offline', async () => {
   member.acceptSafetyNotice();
 
   expect(appData.account.getState()).toEqual({ kind: 'ready' });
+});
+
+it('signs out after deleting the account when the vacuum fails', async () => {
+  const { services } = await launchSeededApp();
+  const database = services.databaseFile.openDatabase();
+  services.databaseFile.openDatabase = () => database;
+  const { appData } = await launchApp(services);
+  database.run = throwDiskFullError;
+
+  await appData.account.deleteAccount();
+
+  expect(appData.account.getState()).toEqual({ kind: 'signedOut', reason: null });
 });

@@ -5,13 +5,13 @@ import { openMemberData } from '../data/openMemberData';
 import { readDeviceSettings, updateDeviceSettings } from '../database/deviceSettings';
 import { listUserFileNames } from '../database/journal';
 import type { LocalStore } from '../database/LocalStore';
-import { listOutboxItems } from '../database/repositories/outbox';
 import { getSyncProgress, updateSyncProgress } from '../database/repositories/syncProgress';
 import { findUser, storeServerProfile } from '../database/repositories/users';
 import type { Services } from '../services/Services';
 import type { Credentials } from '../services/storage';
 import type { ApiClient } from '../sync/api/apiClient';
 import { createMemberClient, type MemberClient } from '../sync/api/memberClient';
+import { startReconciliation } from '../sync/reconciliation';
 import type { SignOutReason } from './Account';
 
 interface SignedInMember {
@@ -56,16 +56,18 @@ export function createSignInManager({ services, store, apiClient, onChange }: Si
   }
 
   async function eraseSignedInMember(): Promise<void> {
-    if (member) store.eraseMember(member.userId);
-    await endSignIn(null);
+    try {
+      if (member) store.eraseMember(member.userId);
+    } finally {
+      // The vacuum can fail on a full disk after the rows are gone, and no screen can render without them.
+      await endSignIn(null);
+    }
   }
 
   async function handleAccessEnded(userId: string, reason: SignOutReason): Promise<void> {
     // When the response to DELETE /me was lost, the refused refresh token is the only sign that it succeeded.
-    // That sign is not proof, so it never erases a record that exists only on this phone.
     const { isDeletionUnconfirmed } = store.read((database) => getSyncProgress(database, userId));
-    const isOutboxEmpty = store.read((database) => listOutboxItems(database, userId)).length === 0;
-    if (reason === 'signInExpired' && isDeletionUnconfirmed && isOutboxEmpty) await eraseSignedInMember();
+    if (reason === 'signInExpired' && isDeletionUnconfirmed) await eraseSignedInMember();
     else await endSignIn(reason);
   }
 
@@ -94,6 +96,8 @@ export function createSignInManager({ services, store, apiClient, onChange }: Si
     const credentials = { userId: profile.authUid, token, refreshToken };
     store.writeMember(credentials.userId, (transaction) => {
       storeServerProfile(transaction, profile);
+      // Restoring the server from a backup ends every sign-in, so this one may follow a restore.
+      startReconciliation(transaction, credentials.userId);
       updateSyncProgress(transaction, credentials.userId, { isDeletionUnconfirmed: false });
     });
     await tokenStore.saveCredentials(credentials);

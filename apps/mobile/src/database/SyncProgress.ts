@@ -6,6 +6,8 @@ export interface SyncProgress {
   repairedAt: IsoDateTime | null;
   /** The cursor of the last stored `GET /sync` page. */
   cursor: number;
-  /** True from a failed `DELETE /me` until a sync or a sign-in shows that the account still exists. */
+  /** During a reconciliation, the keys of the local entries that no downloaded page has held yet. */
+  unconfirmedKeys: string[];
+  /** True from just before `DELETE /me` until the next complete sync, sign-in or saved record. */
   isDeletionUnconfirmed: boolean;
 }

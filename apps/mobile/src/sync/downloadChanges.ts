@@ -2,6 +2,7 @@ import { syncPageSchema } from '@fitness/api-contract';
 import { getLatestProgramVersion } from '../database/repositories/programs';
 import { getSyncProgress } from '../database/repositories/syncProgress';
 import { getSyncError } from './api/ApiResult';
+import { finishReconciliation, startReconciliation } from './reconciliation';
 import { storeSyncPage } from './storeSyncPage';
 import type { SyncContext } from './SyncContext';
 import type { SyncError } from './SyncError';
@@ -18,9 +19,17 @@ export async function downloadChanges(context: SyncContext): Promise<SyncError |
   });
   if (result.kind !== 'ok') return getSyncError(result);
 
+  // The cursor decreases only when the server has been restored from a backup.
+  if (result.data.cursor < cursor) {
+    store.write((transaction) => startReconciliation(transaction, userId));
+    return downloadChanges(context);
+  }
+
   store.writeMember(userId, (transaction) => {
     // A rebuild during the request resets the cursor. Storing this page would then skip all earlier history.
     if (getSyncProgress(transaction, userId).cursor === cursor) storeSyncPage(transaction, result.data);
   });
-  return result.data.hasMore ? downloadChanges(context) : null;
+  if (result.data.hasMore) return downloadChanges(context);
+  finishReconciliation(context);
+  return null;
 }

@@ -11,6 +11,7 @@ import { appendSyncLogEntry, listSyncLogEntries } from '../database/repositories
 import { updateSyncProgress } from '../database/repositories/syncProgress';
 import { getUser, storeServerProfile, updateUser } from '../database/repositories/users';
 import type { Database } from '../services/storage';
+import { reconcilePage } from './reconciliation';
 
 /** A record that was logged as lost is not lost if it had reached the server before its copies were destroyed. */
 function resolveLostEntries(database: Database, userId: string, page: SyncPage): void {
@@ -32,6 +33,7 @@ export function storeSyncPage(database: Database, page: SyncPage): void {
   updateUser(database, userId, { excusedRanges: page.excusedRanges, assessmentTasks: page.openAssessmentTasks });
   if (!dequal(excusedRanges, page.excusedRanges)) invalidateStreakSnapshot(database, userId, signUpDate);
 
+  reconcilePage(database, userId, page);
   insertPrograms(database, userId, page.programs);
   upsertActivations(database, userId, page);
   upsertActivations(database, userId, unsyncedActivations);

@@ -31,6 +31,8 @@ export function createStubApi(syncPage: SyncPage): StubApi {
     switch (route) {
       case 'GET /sync':
         return Response.json(api.syncPage);
+      case 'GET /me':
+        return Response.json(api.syncPage.profile);
       case 'PATCH /me':
         return Response.json(Object.assign(api.syncPage.profile, body));
       case 'GET /assessments/ids':

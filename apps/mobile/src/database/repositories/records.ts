@@ -1,7 +1,7 @@
 import type { IsoDateTime } from '@fitness/programs';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../services/storage';
-import { createRecordReference, type RecordReference, type TaggedRecord } from '../recordTypes';
+import { createRecordReference, RECORD_KINDS, type RecordReference, type TaggedRecord } from '../recordTypes';
 import { assessments, painReports, sessions } from '../schema';
 import { insertAssessment } from './assessments';
 import { insertOutboxItem } from './outbox';
@@ -26,6 +26,14 @@ export function getRecord(database: Database, reference: RecordReference): Tagge
   const taggedRecord = findRecord(database, reference);
   if (!taggedRecord) throw new Error(`No ${reference.kind} has id "${reference.recordId}"`);
   return taggedRecord;
+}
+
+export function listRecords(database: Database, userId: string): TaggedRecord[] {
+  return RECORD_KINDS.flatMap((kind) => {
+    const table = RECORD_TABLES[kind];
+    const rows = database.select({ record: table.record }).from(table).where(eq(table.userId, userId)).all();
+    return rows.map(({ record }) => ({ kind, record }) as TaggedRecord);
+  });
 }
 
 function storeRecord(database: Database, userId: string, { kind, record }: TaggedRecord): void {

@@ -7,12 +7,13 @@ const INITIAL_PROGRESS: SyncProgress = {
   lastSyncedAt: null,
   repairedAt: null,
   cursor: 0,
+  unconfirmedKeys: [],
   isDeletionUnconfirmed: false,
 };
 
 export function getSyncProgress(database: Database, userId: string): SyncProgress {
   const row = database.select().from(syncProgress).where(eq(syncProgress.userId, userId)).get();
-  return row?.progress ?? INITIAL_PROGRESS;
+  return { ...INITIAL_PROGRESS, ...row?.progress };
 }
 
 export function updateSyncProgress(database: Database, userId: string, changes: Partial<SyncProgress>): void {
