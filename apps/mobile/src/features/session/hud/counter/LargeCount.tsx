@@ -48,5 +48,5 @@ export function LargeCount({ value, unit, label, color, box, isPulsing }: LargeC
 }
 
 const styles = StyleSheet.create({
-  count: { flexDirection: 'row', alignItems: 'baseline' },
+  count: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
 });
