@@ -1,5 +1,5 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
-import { TEST_WORKER_COUNT } from './dev/testWorkerCount';
+import { TEST_WORKER_COUNT } from './dev/testWorkerCount.ts';
 
 // These tests mock a native library or define globals for LiteRT. The others share imported modules, which is faster.
 const ISOLATED_TESTS = ['{apps/mobile/src/native,benchmarks}/**/*.test.ts', 'e2e/integration/fileRecovery.test.ts'];
