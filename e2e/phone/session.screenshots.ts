@@ -1,10 +1,9 @@
 import type { ProgramItem } from '@fitness/programs';
 import type { PoseCameraError } from '../../apps/mobile/src/services/camera';
 import { createTestAssessmentTask, createTestHistory } from '../../apps/server/test/support/factories';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import { captureSmallScreen, captureWhenShown } from './captureSteps';
+import { capturePhoneScreen, captureSmallScreen, captureWhenShown } from './captureSteps';
 import { createMemberWithProgram } from './sessionMembers';
 import {
   advanceUntilVisible,
@@ -120,7 +119,7 @@ test('stages, holds and turning the phone', async ({ phone, server }) => {
   await phone.setScreenSize('landscape');
   await phone.page.getByText('Step into view').waitFor();
   await advanceUntilText(phone, 'Rear foot', 1000);
-  await captureScreen(phone.page, 'session/stages-landscape');
+  await capturePhoneScreen(phone, 'session/stages-landscape');
   await phone.setScreenSize('standard');
 
   await advanceUntilText(phone, 'Skip rest', 3000);
@@ -130,7 +129,7 @@ test('stages, holds and turning the phone', async ({ phone, server }) => {
   await captureBothSizes(phone, 'Hold it there', 'session/hold');
 
   await advanceUntilText(phone, 'Skip rest', 3000);
-  await captureScreen(phone.page, 'session/rest-other-side');
+  await capturePhoneScreen(phone, 'session/rest-other-side');
 
   await advanceUntilVisible(phone, phone.page.getByText('Keep it upright'));
   await captureBothSizes(phone, 'Keep it upright', 'session/turn-phone');
@@ -139,9 +138,9 @@ test('stages, holds and turning the phone', async ({ phone, server }) => {
 test('landscape', async ({ phone, server }) => {
   await phone.signIn(await createMemberWithProgram(server, [{ ...GLUTE_BRIDGE, sets: 1 }, SQUAT]));
   await openSession(phone);
-  await captureScreen(phone.page, 'session/setup-floor');
+  await capturePhoneScreen(phone, 'session/setup-floor');
   await phone.setScreenSize('landscape');
-  await captureScreen(phone.page, 'session/setup-landscape');
+  await capturePhoneScreen(phone, 'session/setup-landscape');
 
   await tapReady(phone);
   await holdPlacement(phone, 'tooFar', 3000);
@@ -156,9 +155,9 @@ test('landscape', async ({ phone, server }) => {
   await captureWhenShown(phone, 'Not counting', 'session/paused-landscape');
   await phone.tapButton('Resume');
   await advanceUntilText(phone, 'Skip rest', 3000);
-  await captureScreen(phone.page, 'session/rest-landscape');
+  await capturePhoneScreen(phone, 'session/rest-landscape');
   await advanceUntilText(phone, 'Turn your phone upright', 3000);
-  await captureScreen(phone.page, 'session/turn-phone-landscape');
+  await capturePhoneScreen(phone, 'session/turn-phone-landscape');
 });
 
 test('a pain stop and a failed save', async ({ phone, server }) => {
@@ -233,12 +232,12 @@ test('an assessment', async ({ phone, server }) => {
 test('200% text', async ({ phone, server }) => {
   await phone.signIn(await createMemberWithProgram(server, [{ ...SQUAT, sets: 1 }, SPLIT_HOLD]), { textScale: 2 });
   await openSession(phone);
-  await captureScreen(phone.page, 'session/setup-large-text');
+  await capturePhoneScreen(phone, 'session/setup-large-text');
   await tapReady(phone);
   await performReps(phone, 5);
   await captureWhenShown(phone, '5 verified', 'session/counting-large-text');
   await advanceUntilText(phone, 'Skip rest', 3000);
-  await captureScreen(phone.page, 'session/rest-large-text');
+  await capturePhoneScreen(phone, 'session/rest-large-text');
   await phone.tapButton('Pause');
   await captureWhenShown(phone, 'Not counting', 'session/paused-large-text');
   await phone.tapButton('Got a call');

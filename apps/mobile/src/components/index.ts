@@ -11,7 +11,6 @@ export { Stripe } from './brand/Stripe';
 export { Wordmark } from './brand/Wordmark';
 export { DividedList } from './content/DividedList';
 export { Footnote } from './content/Footnote';
-export { formatCount } from './content/formatCount';
 export { Icon } from './content/Icon';
 export { IconTile } from './content/IconTile';
 export { NumberedSteps } from './content/NumberedSteps';

@@ -1,9 +1,17 @@
-import { addDays, formatDate, sumCounts, type EntryReps, type IsoDate, type Session } from '@fitness/programs';
+import {
+  addDays,
+  formatCount,
+  formatDate,
+  sumCounts,
+  type EntryReps,
+  type IsoDate,
+  type Session,
+} from '@fitness/programs';
 import Flame from 'lucide-react-native/icons/flame';
 import Hand from 'lucide-react-native/icons/hand';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { formatCount, Notice } from '../../components';
+import { Notice } from '../../components';
 import type { DayOutlook } from './loadSummary';
 
 /** Returns a list such as "Squat, 4 reps; Front plank, 2 holds". */

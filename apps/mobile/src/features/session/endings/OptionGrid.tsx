@@ -1,8 +1,7 @@
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@fitness/design-system';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pressable, Text } from '../../../components';
-import { useServices } from '../../../services/ServicesContext';
+import { SelectionPressable, Text } from '../../../components';
 import { useIsLargeText, useTheme } from '../../../theme';
 
 const HALF_GAP = 3;
@@ -23,13 +22,7 @@ interface OptionGridProps<Value> {
 export function OptionGrid<Value>(props: OptionGridProps<Value>): ReactNode {
   const { title, note, options, labelVariant, columnCount, value, onChange } = props;
   const { colors } = useTheme();
-  const { haptics } = useServices();
   const isLargeText = useIsLargeText();
-
-  function toggleOption(optionValue: Value): void {
-    haptics.playEffect('selection');
-    onChange(optionValue === value ? null : optionValue);
-  }
 
   return (
     <View style={styles.group}>
@@ -44,10 +37,10 @@ export function OptionGrid<Value>(props: OptionGridProps<Value>): ReactNode {
           const isSelected = option.value === value;
           return (
             <View key={option.label} style={[styles.cell, { width: `${ROW_WIDTH_PERCENT / columnCount}%` }]}>
-              <Pressable
+              <SelectionPressable
                 role="radio"
                 aria-checked={isSelected}
-                onPress={() => toggleOption(option.value)}
+                onPress={() => onChange(isSelected ? null : option.value)}
                 style={[
                   styles.option,
                   isLargeText && styles.padded,
@@ -57,7 +50,7 @@ export function OptionGrid<Value>(props: OptionGridProps<Value>): ReactNode {
                 <Text variant={labelVariant} color={isSelected ? 'background' : 'text'} align="center">
                   {option.label}
                 </Text>
-              </Pressable>
+              </SelectionPressable>
             </View>
           );
         })}

@@ -1,4 +1,0 @@
-/** Returns "1 exercise" or "2 exercises". `noun` must have a regular plural. */
-export function formatCount(count: number, noun: string): string {
-  return count === 1 ? `1 ${noun}` : `${count} ${noun}s`;
-}
