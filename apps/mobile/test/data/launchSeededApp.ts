@@ -12,13 +12,17 @@ interface LaunchedApp {
   member: MemberData;
 }
 
-/** Resolves when no sync is running or queued. */
+/** Resolves when no sync is running or queued. Rejects when the status cannot be read, as after a simulated kill. */
 export function waitForSync(appData: AppData): Promise<void> {
-  return new Promise((resolve) => {
+  return new Promise((resolve, reject) => {
     function resolveIfIdle(): void {
-      if (appData.getMemberData()?.getSyncStatus().isSyncing) return;
+      try {
+        if (appData.getMemberData()?.getSyncStatus().isSyncing) return;
+        resolve();
+      } catch (error) {
+        reject(error);
+      }
       unsubscribe();
-      resolve();
     }
     const unsubscribe = appData.subscribe(resolveIfIdle);
     resolveIfIdle();
