@@ -25,13 +25,18 @@ for (const { name, tab } of [
   { name: 'Riley Demo', tab: 'assessments' },
   { name: 'Jamie Testcase', tab: 'screenings' },
   { name: 'Skyler Testcase', tab: 'schedule' },
-  { name: 'Riley Demo', tab: 'access' },
 ]) {
   test(`member ${tab}`, async ({ page }) => {
     await openMember(page, name, `/${tab}`);
     await captureDesktopAndTablet(page, `member-${tab}`);
   });
 }
+
+test('member access', async ({ page }) => {
+  await page.request.get('/staff/members', { params: { search: 'Riley Demo' } });
+  await openMember(page, 'Riley Demo', '/access');
+  await captureDesktopAndTablet(page, 'member-access');
+});
 
 test('member setup', async ({ page }) => {
   await openMember(page, 'Jamie Testcase');

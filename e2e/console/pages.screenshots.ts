@@ -12,6 +12,11 @@ test('overview', async ({ page }) => {
   await captureConsole(page, 'invites-issue');
 });
 
+test('needs attention', async ({ page }) => {
+  await page.goto('/console/attention');
+  await captureDesktopAndTablet(page, 'attention');
+});
+
 test('members', async ({ page }) => {
   await page.goto('/console/members');
   await captureDesktopAndTablet(page, 'members');
@@ -41,7 +46,7 @@ test('roster import', async ({ page }) => {
     'Name;Employee ID;Station;Shift;Email;Rank',
     'Renée Specimen;00417;Station 4;B;renee@example.org;Captain',
     "Sam O'Sample;00418;Station 2;A;;Engineer",
-    'Jordan Example;01200;Station 7;A;;Firefighter',
+    'Jordan Example-Sample;01200;Station 7;A;;Firefighter',
     'Taylor Mockup;;Station 1;C;;Firefighter',
     'Lee Fictional;00420;Station 1;C;lee@;Firefighter',
   ]);

@@ -7,6 +7,7 @@ import { clickButton, enterPassword } from './consoleSteps';
 
 const PAGE_PATHS = {
   overview: '',
+  attention: 'attention',
   members: 'members',
   member: 'members/MEMBER_ID',
   programs: 'programs',
@@ -78,6 +79,12 @@ test('bulk result', async ({ page, member }) => {
   await clickButton(page, 'Send request');
   await expect(page.getByText('Requested from 1 member')).toBeVisible();
   await captureConsole(page, 'assessments-requested');
+
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Request assessment');
+  await clickButton(page, 'Send request');
+  await expect(page.getByText('1 member was skipped')).toBeVisible();
+  await captureConsole(page, 'assessments-skipped');
 });
 
 test('invite cards', async ({ page, server, clinician: { departmentId } }) => {

@@ -11,6 +11,7 @@ import { InvitesPage } from './features/invites/InvitesPage';
 import { AccessTab } from './features/member/AccessTab';
 import { MemberPage } from './features/member/MemberPage';
 import { SummaryTab } from './features/member/SummaryTab';
+import { AttentionPage } from './features/overview/AttentionPage';
 import { OverviewPage } from './features/overview/OverviewPage';
 import { MemberProgramPage } from './features/programs/MemberProgramPage';
 import { ProgramsPage } from './features/programs/ProgramsPage';
@@ -37,6 +38,7 @@ const memberRoutes: RouteObject[] = [
 
 const clinicianRoutes: RouteObject[] = [
   { index: true, Component: OverviewPage },
+  { path: 'attention', Component: AttentionPage },
   { path: 'members', Component: MembersPage },
   { path: 'members/import', Component: RosterImportPage },
   { path: 'members/:memberId', Component: MemberPage, children: memberRoutes },

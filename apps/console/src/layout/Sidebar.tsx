@@ -11,7 +11,7 @@ import {
   type LucideIcon,
 } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { NavLink } from 'react-router';
+import { Link, useLocation } from 'react-router';
 import { useCurrentStaff } from '../api/CurrentStaffContext';
 import { Logo } from '../components/Logo';
 import { Stripe } from '../components/Stripe';
@@ -41,8 +41,15 @@ const NAVIGATION_ITEMS: Record<StaffRole, NavigationItem[]> = {
   chief: [{ label: 'Report', path: '/report', icon: ChartColumn }, SETTINGS_ITEM],
 };
 
+/** Returns the path of the navigation item that `pathname` belongs to. */
+function getSectionPath(pathname: string): string {
+  const [, segment = ''] = pathname.split('/');
+  return segment === 'attention' ? '/' : `/${segment}`;
+}
+
 export function Sidebar(): ReactNode {
   const { role } = useCurrentStaff();
+  const sectionPath = getSectionPath(useLocation().pathname);
   return (
     <header className={classes.sidebar} data-screen-only>
       <div className={classes.content}>
@@ -54,10 +61,15 @@ export function Sidebar(): ReactNode {
             {role === 'chief' ? "Chief's console" : 'Clinician console'}
           </Text>
           {NAVIGATION_ITEMS[role].map(({ label, path, icon: Icon, badge }) => (
-            <NavLink key={path} to={path} className={`${classes.link} mantine-focus-auto`}>
+            <Link
+              key={path}
+              to={path}
+              aria-current={path === sectionPath ? 'page' : undefined}
+              className={`${classes.link} mantine-focus-auto`}
+            >
               <Icon size={20} />
               {label} <span className={classes.badge}>{badge}</span>
-            </NavLink>
+            </Link>
           ))}
         </nav>
         <Stripe />

@@ -1,16 +1,18 @@
-import { Group, Text, Title } from '@mantine/core';
-import { CircleCheck } from 'lucide-react';
-import { useState, type ReactNode } from 'react';
+import { Button, Group, Text, Title } from '@mantine/core';
+import { ChevronRight, CircleCheck } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
 import { Notice } from '../../components/Notice';
-import { Pager } from '../../components/Pager';
 import { QueryResult } from '../../components/QueryResult';
 import { AttentionCard } from './AttentionCard';
 import { AttentionCount } from './AttentionCount';
-import { ATTENTION_PAGE_SIZE, useAttentionItems } from './useAttentionItems';
+import { getAttentionKey } from './getAttentionKey';
+import { EMPTY_QUEUE_TEXTS, QUEUE_ORDER_TEXT } from './queueTexts';
+import { useAttentionItems } from './useAttentionItems';
 
 export function AttentionQueue(): ReactNode {
-  const [page, setPage] = useState(1);
-  const itemsQuery = useAttentionItems(page);
+  const itemsQuery = useAttentionItems();
+  const totalCount = itemsQuery.data?.totalCount ?? 0;
 
   return (
     <section aria-label="Needs attention">
@@ -20,27 +22,30 @@ export function AttentionQueue(): ReactNode {
         </Title>
         <AttentionCount />
         <Text size="sm" c="dimmed" flex="1 1 auto" ta="right" mr="sm">
-          Pain reports first, then oldest
+          {QUEUE_ORDER_TEXT}
         </Text>
-        {itemsQuery.data && (
-          <Pager
-            page={page}
-            pageSize={ATTENTION_PAGE_SIZE}
-            totalCount={itemsQuery.data.totalCount}
-            onChange={setPage}
-          />
+        {totalCount > 0 && (
+          <Button
+            component={Link}
+            to="/attention"
+            variant="textAccent"
+            h={44}
+            rightSection={<ChevronRight size={18} />}
+          >
+            See all
+          </Button>
         )}
       </Group>
       <QueryResult query={itemsQuery} subject="the queue">
-        {({ items, totalCount }) =>
+        {({ items }) =>
           totalCount === 0 ? (
-            <Notice tone="neutral" icon={CircleCheck} title="Nothing needs your attention">
-              Pain stops, missed days, rejected reps, assessments and expiring codes appear here.
+            <Notice tone="neutral" icon={CircleCheck} title={EMPTY_QUEUE_TEXTS.title}>
+              {EMPTY_QUEUE_TEXTS.description}
             </Notice>
           ) : (
             <Group align="stretch">
               {items.map((item) => (
-                <AttentionCard key={`${item.member.id}/${item.kind}/${item.subjectId}`} item={item} />
+                <AttentionCard key={getAttentionKey(item)} item={item} />
               ))}
             </Group>
           )

@@ -3,15 +3,14 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { api } from '../../api/api';
 import type { QueryState } from '../../api/queryState';
 
-export const ATTENTION_PAGE_SIZE = 3;
+const OVERVIEW_PAGING = { page: 1, pageSize: 3 };
 const REFETCH_INTERVAL_MS = 60_000;
 
-export function useAttentionItems(page: number): QueryState<Page<AttentionItem>> {
-  const query = { page, pageSize: ATTENTION_PAGE_SIZE };
+export function useAttentionItems({ page, pageSize } = OVERVIEW_PAGING): QueryState<Page<AttentionItem>> {
   return api.useQuery(
     'get',
     '/staff/attention-items',
-    { params: { query } },
+    { params: { query: { page, pageSize } } },
     { placeholderData: keepPreviousData, refetchInterval: REFETCH_INTERVAL_MS },
   );
 }
