@@ -1,5 +1,5 @@
 import type { FigurePose } from '@fitness/design-system';
-import type { Orientation, View } from './body/body';
+import type { Body, Orientation, View } from './body/body';
 import type { Measure } from './body/measures';
 import type { JointName } from './body/skeleton';
 import type { AssessmentTypeId, ExerciseId, FocusArea, RangeId } from './identifiers';
@@ -23,11 +23,14 @@ export interface Condition {
 /** A condition of good form. A rep that violates it at its peak is rejected with `reason`. */
 interface Compensation extends Condition {
   reason: RejectionReason;
+  /** Set when `measure` uses a joint that is not required. The check is skipped unless that joint is visible. */
+  isMeasurable?: (body: Body) => boolean;
 }
 
 export interface TrackedAngle {
   name: string;
-  measure: Measure;
+  /** `startBodies` show the member's own start pose. */
+  measure: (body: Body, startBodies?: readonly Body[]) => number;
   /** The joints that the overlay highlights, with the vertex second. They must be visible. */
   joints: readonly [JointName, JointName, JointName];
   isOnOtherSide?: boolean;

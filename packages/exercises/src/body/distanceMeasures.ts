@@ -1,10 +1,15 @@
 import type { Body } from './body';
 import { calculateDistance, calculateMidpoint, toDegrees } from './geometry';
-import { isJointVisible, type SideJoints } from './skeleton';
+import type { SideJoints } from './skeleton';
 
 /** How far the working ankle is ahead of the other, in torso lengths. */
 export function measureStride({ working, other, torsoLength }: Body): number {
   return (working.ankle.x - other.ankle.x) / torsoLength;
+}
+
+/** The stride less the same offset between the shoulders, which an oblique view adds to both. */
+export function measureFootStagger(body: Body): number {
+  return measureStride(body) - (body.working.shoulder.x - body.other.shoulder.x) / body.torsoLength;
 }
 
 /** How far the hips are above the knees, in torso lengths: about 0.9 when standing and 0 when seated. */
@@ -12,9 +17,14 @@ export function measureHipHeight({ working, other, pelvis, torsoLength }: Body):
   return (pelvis.y - calculateMidpoint(working.knee, other.knee).y) / torsoLength;
 }
 
-/** How far the knee is ahead of the toe, in torso lengths, or 0 when the toe is hidden. */
+/** How far the knee is ahead of the toe, in torso lengths. */
 export function measureKneeOverToe({ working: { knee, toe }, torsoLength }: Body): number {
-  return isJointVisible(toe) ? (knee.x - toe.x) / torsoLength : 0;
+  return (knee.x - toe.x) / torsoLength;
+}
+
+/** How far the shoulders are ahead of the ankle, in torso lengths. */
+export function measureChestOverAnkle({ chest, working, torsoLength }: Body): number {
+  return (chest.x - working.ankle.x) / torsoLength;
 }
 
 /** How far the shoulder is above the elbow, in torso lengths: about 0.55 when the arm props up the trunk. */

@@ -1,4 +1,4 @@
-import { measureArmSupport, measureStride, measureUpperArmLength } from '../body/distanceMeasures';
+import { measureArmSupport, measureFootStagger, measureStride, measureUpperArmLength } from '../body/distanceMeasures';
 import { measureThighSeparation } from '../body/jointMeasures';
 import { measureBodyTilt, measureTrunkTilt } from '../body/tiltMeasures';
 import type { Condition } from '../movement';
@@ -9,7 +9,7 @@ export const TRUNK_UPRIGHT: Condition = { measure: measureTrunkTilt, min: -60, m
 
 export const LYING_ON_BACK: Condition = { measure: measureTrunkTilt, min: -150, max: -60 };
 
-export const FEET_SIDE_BY_SIDE: Condition = { measure: measureStride, min: -0.8, max: 0.8 };
+export const FEET_SIDE_BY_SIDE: Condition = { measure: measureFootStagger, min: -0.8, max: 0.8 };
 
 export const THIGHS_TOGETHER: Condition = { measure: measureThighSeparation, max: 60 };
 

@@ -5,7 +5,7 @@ import { calculateMedian } from '../statistics';
 
 /** Returns the median of `measure` over `bodies`, or null when there are none. */
 export function measureMedian(measure: Measure, bodies: readonly Body[]): number | null {
-  return calculateMedian(bodies.map(measure));
+  return calculateMedian(bodies.map((body) => measure(body)));
 }
 
 export function hasRequiredPose(rule: PoseRule, body: Body, startBodies: readonly Body[]): boolean {

@@ -20,8 +20,10 @@ export function findCompensation(
 ): RejectionReason | null {
   const { range, stageIndex } = findPeak(samples);
   const hasDefaultTarget = range.targetDegrees === getStage(movement, stageIndex).targetDegrees;
+  const bodies = listBodies(samples);
   const compensation = movement.rule.compensations
     .filter(({ reason }) => hasDefaultTarget || reason !== 'tooShallow')
-    .find((condition) => !isConditionMet(condition, listBodies(samples), listBodies(startSamples)));
+    .filter(({ isMeasurable }) => !isMeasurable || bodies.every(isMeasurable))
+    .find((condition) => !isConditionMet(condition, bodies, listBodies(startSamples)));
   return compensation?.reason ?? null;
 }

@@ -46,7 +46,7 @@ export function readAngle(
 }
 
 function measureStage({ angle }: Stage, body: Body, startBodies: readonly Body[]): number {
-  const degrees = angle.measure(body);
+  const degrees = angle.measure(body, startBodies);
   if (!angle.isRelativeToStart) return degrees;
   return degrees - (measureMedian(angle.measure, startBodies) ?? degrees);
 }

@@ -31,7 +31,7 @@ export const hipHinge = defineExercise({
       name: 'Hinge',
       angle: HIP_ANGLE,
       startDegrees: 170,
-      targetDegrees: 115,
+      targetDegrees: 120,
       moveCue: { text: 'Push your hips back', direction: 'down' },
       targetCue: { text: 'Good. Stand tall', direction: 'up' },
       keyframes: [STANDING_SIDE_ON, PEAK_POSE],

@@ -29,7 +29,7 @@ export const inclinePushUp = defineExercise({
   id: 'inclinePushUp',
   name: 'Incline push-up',
   instructions:
-    'Hands on a bench or counter, body in a straight line. Lower your chest toward the edge, then press away.',
+    'Hands on a bench or counter, body in a straight line. Lower your chest, elbows close, then press away.',
   view: 'side',
   posture: 'floor',
   placement: {

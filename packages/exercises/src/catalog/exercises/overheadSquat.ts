@@ -1,5 +1,8 @@
 import type { FigurePose } from '@fitness/design-system';
+import { measureElbowAngle, measureShoulderAngle } from '../../body/jointMeasures';
+import { applyToOtherSide } from '../../body/measures';
 import { measureArmDrop, measureThighPitch, measureTrunkToShinAngle } from '../../body/tiltMeasures';
+import { isOtherElbowVisible, isWristVisible } from '../../body/visibility';
 import { KNEE_ANGLE } from '../angles';
 import { FEET_SIDE_BY_SIDE, ON_FEET, THIGHS_TOGETHER } from '../conditions';
 import { defineExercise } from '../define';
@@ -54,6 +57,14 @@ export const overheadSquat = defineExercise({
       { reason: 'tooShallow', measure: measureThighPitch, min: 70 },
       { reason: 'trunkLean', measure: measureTrunkToShinAngle, max: 25 },
       { reason: 'armsFalling', measure: measureArmDrop, max: 75 },
+      { reason: 'armsFalling', measure: measureShoulderAngle, min: 140 },
+      {
+        reason: 'armsFalling',
+        measure: applyToOtherSide(measureShoulderAngle),
+        min: 140,
+        isMeasurable: isOtherElbowVisible,
+      },
+      { reason: 'elbowBend', measure: measureElbowAngle, min: 130, isMeasurable: isWristVisible },
     ],
   },
 });

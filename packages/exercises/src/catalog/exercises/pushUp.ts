@@ -1,4 +1,5 @@
 import type { FigurePose } from '@fitness/design-system';
+import { measurePushUpElbowAngle } from '../../body/elbowAngle';
 import { measureHipAngle, measureKneeAngle } from '../../body/jointMeasures';
 import { measureBodyTilt } from '../../body/tiltMeasures';
 import { ELBOW_ANGLE } from '../angles';
@@ -43,7 +44,7 @@ export const pushUp = defineExercise({
   stages: [
     {
       name: 'Push-up',
-      angle: ELBOW_ANGLE,
+      angle: { ...ELBOW_ANGLE, measure: measurePushUpElbowAngle },
       startDegrees: 145,
       targetDegrees: 95,
       startLeeway: 0.2,

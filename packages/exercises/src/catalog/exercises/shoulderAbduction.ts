@@ -1,6 +1,7 @@
 import type { FigurePose } from '@fitness/design-system';
 import { measureElbowAngle } from '../../body/jointMeasures';
 import { measureShoulderTilt, measureTrunkTilt } from '../../body/tiltMeasures';
+import { isWristVisible } from '../../body/visibility';
 import { SHOULDER_ANGLE } from '../angles';
 import { ARM_ACROSS_VIEW, TRUNK_UPRIGHT } from '../conditions';
 import { defineExercise } from '../define';
@@ -45,7 +46,7 @@ export const shoulderAbduction = defineExercise({
     compensations: [
       { reason: 'trunkLean', measure: measureTrunkTilt, min: -15, max: 10, isRelativeToStart: true },
       { reason: 'trunkLean', measure: measureShoulderTilt, min: -5, isRelativeToStart: true },
-      { reason: 'elbowBend', measure: measureElbowAngle, min: 120 },
+      { reason: 'elbowBend', measure: measureElbowAngle, min: 120, isMeasurable: isWristVisible },
     ],
   },
 });

@@ -1,6 +1,7 @@
 import type { FigurePose } from '@fitness/design-system';
 import { measureElbowAngle } from '../../body/jointMeasures';
 import { measureTrunkTilt } from '../../body/tiltMeasures';
+import { isWristVisible } from '../../body/visibility';
 import { SHOULDER_ANGLE } from '../angles';
 import { ARM_ACROSS_VIEW, TRUNK_UPRIGHT } from '../conditions';
 import { defineExercise } from '../define';
@@ -43,7 +44,7 @@ export const shoulderFlexion = defineExercise({
     conditions: [TRUNK_UPRIGHT, ARM_ACROSS_VIEW],
     compensations: [
       { reason: 'trunkLean', measure: measureTrunkTilt, min: -15, max: 15, isRelativeToStart: true },
-      { reason: 'elbowBend', measure: measureElbowAngle, min: 130 },
+      { reason: 'elbowBend', measure: measureElbowAngle, min: 130, isMeasurable: isWristVisible },
     ],
   },
 });

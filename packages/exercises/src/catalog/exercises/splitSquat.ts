@@ -3,6 +3,7 @@ import { measureKneeOverToe, measureStride } from '../../body/distanceMeasures';
 import { measureKneeAngle, measureKneeAsymmetry } from '../../body/jointMeasures';
 import { applyToOtherSide } from '../../body/measures';
 import { measureTrunkTilt } from '../../body/tiltMeasures';
+import { isOtherLegVisible, isToeVisible } from '../../body/visibility';
 import { KNEE_ANGLE } from '../angles';
 import { ON_FEET, WORKING_FOOT_IN_FRONT } from '../conditions';
 import { defineExercise } from '../define';
@@ -49,10 +50,10 @@ export const splitSquat = defineExercise({
     conditions: [ON_FEET, WORKING_FOOT_IN_FRONT],
     compensations: [
       { reason: 'trunkLean', measure: measureTrunkTilt, max: 25, isRelativeToStart: true },
-      { reason: 'kneeForward', measure: measureKneeOverToe, max: 0.2 },
+      { reason: 'kneeForward', measure: measureKneeOverToe, max: 0.2, isMeasurable: isToeVisible },
       { reason: 'shortStride', measure: measureStride, min: 0.8 },
-      { reason: 'kneeForward', measure: measureKneeAsymmetry, max: 35 },
-      { reason: 'tooShallow', measure: applyToOtherSide(measureKneeAngle), max: 115 },
+      { reason: 'kneeForward', measure: measureKneeAsymmetry, max: 35, isMeasurable: isOtherLegVisible },
+      { reason: 'tooShallow', measure: applyToOtherSide(measureKneeAngle), max: 115, isMeasurable: isOtherLegVisible },
     ],
   },
 });

@@ -1,5 +1,7 @@
 import type { FigurePose } from '@fitness/design-system';
+import { measureChestOverAnkle } from '../../body/distanceMeasures';
 import { measureFootSlope, measureShinTilt, measureTrunkTilt } from '../../body/tiltMeasures';
+import { isToeVisible } from '../../body/visibility';
 import { KNEE_ANGLE } from '../angles';
 import { FEET_SIDE_BY_SIDE, ON_FEET, THIGHS_TOGETHER } from '../conditions';
 import { defineExercise } from '../define';
@@ -42,9 +44,10 @@ export const squat = defineExercise({
     orientation: 'upright',
     conditions: [ON_FEET, FEET_SIDE_BY_SIDE, THIGHS_TOGETHER],
     compensations: [
-      { reason: 'trunkLean', measure: measureTrunkTilt, max: 50, isRelativeToStart: true },
+      { reason: 'trunkLean', measure: measureTrunkTilt, max: 55, isRelativeToStart: true },
+      { reason: 'trunkLean', measure: measureChestOverAnkle, max: 0.75 },
       { reason: 'kneeForward', measure: measureShinTilt, max: 45, isRelativeToStart: true },
-      { reason: 'heelLift', measure: measureFootSlope, max: 30, isRelativeToStart: true },
+      { reason: 'heelLift', measure: measureFootSlope, max: 40, isRelativeToStart: true, isMeasurable: isToeVisible },
     ],
   },
 });

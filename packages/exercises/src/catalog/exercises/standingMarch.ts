@@ -2,6 +2,7 @@ import type { FigurePose } from '@fitness/design-system';
 import { measureKneeAngle } from '../../body/jointMeasures';
 import { applyToOtherSide } from '../../body/measures';
 import { measureThighPitch, measureTrunkTilt } from '../../body/tiltMeasures';
+import { isOtherLegVisible } from '../../body/visibility';
 import { HIP_ANGLE } from '../angles';
 import { TRUNK_UPRIGHT } from '../conditions';
 import { defineExercise } from '../define';
@@ -45,8 +46,14 @@ export const standingMarch = defineExercise({
     orientation: 'upright',
     conditions: [TRUNK_UPRIGHT],
     compensations: [
-      { reason: 'stanceKneeBend', measure: applyToOtherSide(measureKneeAngle), min: -20, isRelativeToStart: true },
-      { reason: 'trunkLean', measure: measureTrunkTilt, min: -10, max: 10, isRelativeToStart: true },
+      {
+        reason: 'stanceKneeBend',
+        measure: applyToOtherSide(measureKneeAngle),
+        min: -20,
+        isRelativeToStart: true,
+        isMeasurable: isOtherLegVisible,
+      },
+      { reason: 'trunkLean', measure: measureTrunkTilt, min: -15, max: 10, isRelativeToStart: true },
       { reason: 'tooShallow', measure: measureThighPitch, min: 70 },
     ],
   },
