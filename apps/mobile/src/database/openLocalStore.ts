@@ -84,7 +84,7 @@ export function openLocalStore(services: StorageServices, { onWrite, onRebuild }
     }
   }
 
-  function write<Result>(operation: (transaction: Database) => Result): Result {
+  function runTransaction<Result>(operation: (transaction: Database) => Result): Result {
     const result = runWithRecovery((currentDatabase) => currentDatabase.transaction(operation));
     onWrite();
     return result;
@@ -93,9 +93,9 @@ export function openLocalStore(services: StorageServices, { onWrite, onRebuild }
   return {
     files,
     read: runWithRecovery,
-    write,
+    write: runTransaction,
     writeMember(userId, operation) {
-      write((transaction) => {
+      runTransaction((transaction) => {
         operation(transaction);
         writeJournalSnapshot(files, readMemberSnapshot(transaction, userId));
       });

@@ -1,5 +1,5 @@
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 import { invites, members } from './members';
 
 export const accounts = pgTable('accounts', {
@@ -22,7 +22,7 @@ export const accounts = pgTable('accounts', {
     .default('front'),
   timeZone: text().notNull(),
   signUpDate: date().notNull(),
-  createdAt: instant().notNull(),
+  createdAt: createTimestampColumn().notNull(),
 });
 
 /** One row per signed-in phone. */
@@ -34,11 +34,11 @@ export const signIns = pgTable(
       .notNull()
       .references(() => accounts.id, { onDelete: 'cascade' }),
     tokenHash: text().notNull().unique('sign_ins_token_hash_unique'),
-    tokenExpiresAt: instant().notNull(),
+    tokenExpiresAt: createTimestampColumn().notNull(),
     refreshTokenHash: text().notNull().unique('sign_ins_refresh_token_hash_unique'),
     /** Valid until the current tokens are first used, so that a refresh whose response was lost can be repeated. */
     previousRefreshTokenHash: text().unique('sign_ins_previous_refresh_token_hash_unique'),
-    refreshTokenExpiresAt: instant().notNull(),
+    refreshTokenExpiresAt: createTimestampColumn().notNull(),
   },
   (table) => [index('sign_ins_account_index').on(table.accountId)],
 );

@@ -2,7 +2,7 @@ import type { AttentionItem, DayMark } from '@fitness/api-contract/staff';
 import { isNotNull } from 'drizzle-orm';
 import { boolean, date, doublePrecision, index, integer, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { accounts } from './accounts';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 
 // What the console derives from uploads. Each table refers to the account, so that deleting the account erases it.
 
@@ -19,7 +19,7 @@ export const activitySummaries = pgTable(
     revision: integer().notNull(),
     /** The member's program date that the row was calculated for. It ends at `expiresAt`. */
     date: date().notNull(),
-    expiresAt: instant().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
     /** Whether the member is active and the account's invite is not revoked. */
     hasAccess: boolean().notNull(),
     adherentDayCount: integer().notNull(),

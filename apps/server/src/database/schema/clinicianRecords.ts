@@ -1,6 +1,6 @@
 import type { ProgramContent, ProgramInput, Screening } from '@fitness/api-contract/staff';
 import { date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 import { departments, members } from './members';
 import { staffUsers } from './staff';
 
@@ -18,7 +18,7 @@ export const screenings = pgTable(
     notes: text().notNull(),
     recordedByName: text().notNull(),
     version: integer().notNull().default(1),
-    createdAt: instant().notNull(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [index('screenings_member_index').on(table.memberId)],
 );
@@ -46,7 +46,7 @@ export const programDrafts = pgTable(
       .notNull()
       .references(() => staffUsers.id, { onDelete: 'cascade' }),
     content: jsonb().$type<ProgramInput>().notNull(),
-    savedAt: instant().notNull(),
+    savedAt: createTimestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.memberId, table.staffId] })],
 );

@@ -1,12 +1,12 @@
 import type { ShiftSchedule } from '@fitness/programs';
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 
 export const departments = pgTable('departments', {
   id: uuid().primaryKey().defaultRandom(),
   name: text().notNull(),
   timeZone: text().notNull(),
-  createdAt: instant().notNull(),
+  createdAt: createTimestampColumn().notNull(),
 });
 
 /** The roster. A member exists before any account, and remains after the account is deleted. */
@@ -29,7 +29,7 @@ export const members = pgTable(
     shiftSchedule: jsonb().$type<ShiftSchedule>(),
     /** Counts the changes to the member's history. See `incrementRevision`. */
     revision: integer().notNull().default(0),
-    createdAt: instant().notNull(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [
     unique('members_employee_id_unique').on(table.departmentId, table.employeeId),
@@ -52,10 +52,10 @@ export const invites = pgTable(
     status: text({ enum: ['issued', 'redeemed', 'revoked'] })
       .notNull()
       .default('issued'),
-    expiresAt: instant().notNull(),
-    createdAt: instant().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
+    createdAt: createTimestampColumn().notNull(),
     /** When a clinician acknowledged that the invite is about to expire. */
-    reviewedAt: instant(),
+    reviewedAt: createTimestampColumn(),
   },
   (table) => [
     index('invites_member_index').on(table.memberId),

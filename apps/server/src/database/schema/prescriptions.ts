@@ -2,7 +2,7 @@ import type { FocusArea } from '@fitness/exercises';
 import type { ProgramItem } from '@fitness/programs';
 import { isNull } from 'drizzle-orm';
 import { date, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 import { members } from './members';
 
 // What a clinician writes and the phone downloads.
@@ -23,7 +23,7 @@ export const programs = pgTable(
     focusAreas: jsonb().$type<FocusArea[]>().notNull(),
     items: jsonb().$type<Omit<ProgramItem, 'programId'>[]>().notNull(),
     activeFrom: date().notNull(),
-    publishedAt: instant().notNull(),
+    publishedAt: createTimestampColumn().notNull(),
   },
   (table) => [unique('programs_version_unique').on(table.memberId, table.version)],
 );
@@ -37,11 +37,11 @@ export const assessmentTasks = pgTable(
       .references(() => members.id),
     typeId: text().notNull(),
     dueDate: date().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: createTimestampColumn().notNull(),
     /** When the server received the task's first assessment. */
-    completedAt: instant(),
+    completedAt: createTimestampColumn(),
     /** When a clinician acknowledged that the task is overdue. */
-    reviewedAt: instant(),
+    reviewedAt: createTimestampColumn(),
   },
   (table) => [
     index('assessment_tasks_member_index').on(table.memberId),
@@ -60,7 +60,7 @@ export const excusedRanges = pgTable(
     endDate: date().notNull(),
     /** The clinician's own note. It is not sent to the phone. */
     reason: text(),
-    createdAt: instant().notNull(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [index('excused_ranges_member_index').on(table.memberId)],
 );

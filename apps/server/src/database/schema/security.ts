@@ -1,5 +1,5 @@
 import { bigint, integer, pgTable, primaryKey, text, uuid, varchar } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 
 /** The current emailed code of each address and purpose. */
 export const emailedCodes = pgTable(
@@ -11,7 +11,7 @@ export const emailedCodes = pgTable(
     requestId: uuid().notNull(),
     /** Null until the mail job has generated the code. */
     codeHash: text(),
-    expiresAt: instant(),
+    expiresAt: createTimestampColumn(),
     attemptCount: integer().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.purpose, table.email] })],

@@ -1,6 +1,6 @@
 import type { AuditEntry, StaffRole } from '@fitness/api-contract/staff';
 import { bigint, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 import { departments, members } from './members';
 
 export const staffUsers = pgTable(
@@ -17,7 +17,7 @@ export const staffUsers = pgTable(
     title: text().notNull(),
     /** Null until the invited person sets a password. */
     passwordHash: text(),
-    createdAt: instant().notNull(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [unique('staff_users_email_unique').on(table.email, table.departmentId)],
 );
@@ -30,7 +30,7 @@ export const staffSignIns = pgTable(
     staffId: uuid()
       .notNull()
       .references(() => staffUsers.id, { onDelete: 'cascade' }),
-    expiresAt: instant().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [index('staff_sign_ins_staff_index').on(table.staffId)],
 );
@@ -47,7 +47,7 @@ export const auditEntries = pgTable(
     staffEmail: text().notNull(),
     action: text().$type<AuditEntry['action']>().notNull(),
     route: text().notNull(),
-    occurredAt: instant().notNull(),
+    occurredAt: createTimestampColumn().notNull(),
   },
   (table) => [index('audit_entries_member_index').on(table.memberId)],
 );

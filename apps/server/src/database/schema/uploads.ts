@@ -13,7 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { accounts } from './accounts';
-import { instant } from './columns';
+import { createTimestampColumn } from './columns';
 
 // What the phone uploads.
 
@@ -33,14 +33,14 @@ export const sessions = pgTable(
     id: text().notNull(),
     programVersion: integer().notNull(),
     programDate: date().notNull(),
-    startedAt: instant().notNull(),
-    endedAt: instant().notNull(),
+    startedAt: createTimestampColumn().notNull(),
+    endedAt: createTimestampColumn().notNull(),
     durationSeconds: doublePrecision().notNull(),
     endReason: text().$type<EndReason>().notNull(),
     stopDetail: text().$type<StopDetail>(),
     muted: boolean().notNull(),
     results: jsonb().$type<ExerciseResult[]>().notNull(),
-    receivedAt: instant().notNull(),
+    receivedAt: createTimestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.memberId, table.id] }),
@@ -59,9 +59,9 @@ export const assessments = pgTable(
     typeId: text().notNull(),
     metrics: jsonb().$type<RangeMetric[]>().notNull(),
     checksum: text().notNull(),
-    createdAt: instant().notNull(),
-    receivedAt: instant().notNull(),
-    reviewedAt: instant(),
+    createdAt: createTimestampColumn().notNull(),
+    receivedAt: createTimestampColumn().notNull(),
+    reviewedAt: createTimestampColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.memberId, table.id] }),
@@ -80,8 +80,8 @@ export const painReports = pgTable(
     bodyArea: text().$type<BodyArea>(),
     score: integer(),
     programDate: date().notNull(),
-    createdAt: instant().notNull(),
-    receivedAt: instant().notNull(),
+    createdAt: createTimestampColumn().notNull(),
+    receivedAt: createTimestampColumn().notNull(),
     reviewedDate: date(),
   },
   (table) => [
