@@ -12,14 +12,13 @@ import { useListQuery } from '../../api/useListQuery';
 import type { Column } from '../../components/DataTable';
 import { DialogButton } from '../../components/DialogButton';
 import { EmptyState } from '../../components/EmptyState';
+import { ListFilters } from '../../components/ListFilters';
 import { MemberLink } from '../../components/MemberLink';
 import { MovementRow } from '../../components/MovementRow';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
 import { Panel } from '../../components/Panel';
-import { SearchInput } from '../../components/SearchInput';
 import { StatusChip } from '../../components/StatusChip';
-import { StatusFilter } from '../../components/StatusFilter';
 import { formatPageRange } from '../../formatting/numbers';
 import { useDateFormats } from '../../formatting/useDateFormats';
 import { MEMBER_STATUS_CHIPS } from '../roster/memberStatusChips';
@@ -71,15 +70,12 @@ export function AssessmentsPage(): ReactNode {
     },
   ];
   const filters = (
-    <>
-      <StatusFilter
-        statuses={ASSESSMENT_REQUEST_STATUSES}
-        chips={REQUEST_STATUS_CHIPS}
-        value={values.status}
-        onChange={(status) => setFilter({ status })}
-      />
-      <SearchInput label="Search members" value={values.search} onChange={(search) => setFilter({ search })} />
-    </>
+    <ListFilters
+      statuses={ASSESSMENT_REQUEST_STATUSES}
+      chips={REQUEST_STATUS_CHIPS}
+      values={values}
+      onChange={setFilter}
+    />
   );
   const emptyState =
     values.status || requestQuery.search ? (

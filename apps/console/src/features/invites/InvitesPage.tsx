@@ -9,13 +9,12 @@ import { useListQuery } from '../../api/useListQuery';
 import type { Column } from '../../components/DataTable';
 import { DialogButton } from '../../components/DialogButton';
 import { EmptyState } from '../../components/EmptyState';
+import { ListFilters } from '../../components/ListFilters';
 import { MemberLink } from '../../components/MemberLink';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
 import { Panel } from '../../components/Panel';
-import { SearchInput } from '../../components/SearchInput';
 import { StatusChip } from '../../components/StatusChip';
-import { StatusFilter } from '../../components/StatusFilter';
 import { formatStationAndShift } from '../../formatting/members';
 import { formatPageRange } from '../../formatting/numbers';
 import { useDateFormats } from '../../formatting/useDateFormats';
@@ -66,15 +65,7 @@ export function InvitesPage(): ReactNode {
     { header: 'Actions', headerContent: null, width: 1, renderCell: (invite) => <InviteActions invite={invite} /> },
   ];
   const filters = (
-    <>
-      <StatusFilter
-        statuses={INVITE_STATUSES}
-        chips={INVITE_STATUS_CHIPS}
-        value={values.status}
-        onChange={(status) => setFilter({ status })}
-      />
-      <SearchInput label="Search members" value={values.search} onChange={(search) => setFilter({ search })} />
-    </>
+    <ListFilters statuses={INVITE_STATUSES} chips={INVITE_STATUS_CHIPS} values={values} onChange={setFilter} />
   );
   const emptyState =
     values.status || requestQuery.search ? (
