@@ -100,6 +100,16 @@ test('a requested assessment is listed with its due date', async ({ page, member
   await expect(getRegion(page, 'Waiting for the member')).toContainText(/forward bend.*Due Thu, Jan 21/i);
 });
 
+test('a failed export shows an error', async ({ page, member }) => {
+  await page.goto(`/console/members/${member.id}`);
+  await page.route('**/export?*', (route) => route.abort());
+  await clickButton(page, 'Export CSV');
+
+  await page.getByRole('menuitem', { name: 'Sessions' }).click();
+
+  await expect(page.getByText("The server can't be reached")).toBeVisible();
+});
+
 test('the export menu downloads a CSV file', async ({ page, member }) => {
   await page.goto(`/console/members/${member.id}`);
   await clickButton(page, 'Export CSV');

@@ -26,7 +26,7 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
-const fetchClient = createFetchClient<paths>();
+export const fetchClient = createFetchClient<paths>();
 
 fetchClient.use({
   async onResponse({ response }) {

@@ -1,7 +1,10 @@
 import { EXPORT_DATASETS, type ExportDataset } from '@fitness/api-contract/staff';
 import { Button, Menu } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
 import { Download } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { showErrorToast } from '../../components/toasts';
+import { downloadExport } from './downloadExport';
 
 const DATASET_LABELS: Record<ExportDataset, string> = {
   sessions: 'Sessions',
@@ -11,6 +14,10 @@ const DATASET_LABELS: Record<ExportDataset, string> = {
 };
 
 export function ExportMenu({ memberId }: { memberId: string }): ReactNode {
+  const download = useMutation({
+    mutationFn: (dataset: ExportDataset) => downloadExport(memberId, dataset),
+    onError: showErrorToast,
+  });
   return (
     <Menu width={200}>
       <Menu.Target>
@@ -20,7 +27,7 @@ export function ExportMenu({ memberId }: { memberId: string }): ReactNode {
       </Menu.Target>
       <Menu.Dropdown>
         {EXPORT_DATASETS.map((dataset) => (
-          <Menu.Item key={dataset} component="a" href={`/staff/members/${memberId}/export?dataset=${dataset}`} download>
+          <Menu.Item key={dataset} onClick={() => download.mutate(dataset)}>
             {DATASET_LABELS[dataset]}
           </Menu.Item>
         ))}
