@@ -42,6 +42,22 @@ function createMemberWithReps(repsVerified: number, repsRejected: number) {
   return createMemberWithUpload('/sessions', createSampleSession({ results: [result] }));
 }
 
+describe('the count of attention items', () => {
+  it('includes a pain stop', async () => {
+    await createMemberWithUpload('/pain-reports', createSamplePainReport());
+
+    expect(await clinician.getJson('/staff/attention-count')).toEqual({ totalCount: 1 });
+  });
+
+  it('is not logged as a list that showed the member', async () => {
+    const { url } = await createMemberWithUpload('/pain-reports', createSamplePainReport());
+
+    await clinician.get('/staff/attention-count');
+
+    expect((await clinician.getJson(`${url}/audit-log`)).items).toMatchObject([{ action: 'view' }]);
+  });
+});
+
 describe.each([
   {
     expectedItem: { kind: 'painStop', painReport: { bodyArea: 'knee', score: 4 } },

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StatusChip } from '../../components/StatusChip';
-import { useAttentionItems } from './useAttentionItems';
+import { useAttentionCount } from './useAttentionItems';
 
 export function AttentionCount(): ReactNode {
-  const totalCount = useAttentionItems().data?.totalCount ?? 0;
+  const totalCount = useAttentionCount();
   return totalCount > 0 && <StatusChip tone="warning" label={String(totalCount)} />;
 }

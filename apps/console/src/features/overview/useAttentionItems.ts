@@ -14,3 +14,10 @@ export function useAttentionItems({ page, pageSize } = OVERVIEW_PAGING): QuerySt
     { placeholderData: keepPreviousData, refetchInterval: REFETCH_INTERVAL_MS },
   );
 }
+
+/** Listing the items is written to each member's audit log, so a badge requests only their number. */
+export function useAttentionCount(): number {
+  return (
+    api.useQuery('get', '/staff/attention-count', {}, { refetchInterval: REFETCH_INTERVAL_MS }).data?.totalCount ?? 0
+  );
+}

@@ -1,6 +1,7 @@
 import type { AttentionItem, AttentionKind, MemberSummary, Page, PageNumberQuery } from '@fitness/api-contract/staff';
 import { and, inArray, isNull, sql } from 'drizzle-orm';
 import { activitySummaries, assessmentTasks, invites, painReports } from '../../database/schema';
+import { getOnlyRow } from '../../database/rows';
 import { convertPainReportRow } from '../../painReports/painReportQueries';
 import { listAssessmentResults } from '../assessments/assessmentResults';
 import { requireMembers, convertMemberRow } from '../members/memberQueries';
@@ -81,4 +82,12 @@ export async function listAttentionItems(context: StaffContext, query: PageNumbe
     return member && createItem(flag, convertMemberRow(member), subjects);
   });
   return { items: items.filter((item) => item !== undefined), totalCount: allFlags.length };
+}
+
+export async function countAttentionItems(context: StaffContext): Promise<{ totalCount: number }> {
+  await refreshSummaries(context);
+  const { rows } = await context.database.execute<{ totalCount: number }>(
+    sql`select count(*)::int as "totalCount" from (${selectAttentionFlags(context)}) as flags`,
+  );
+  return getOnlyRow(rows);
 }

@@ -3,12 +3,13 @@ import {
   memberParamsSchema,
   pageNumberQuerySchema,
   reviewInputSchema,
+  totalCountSchema,
 } from '@fitness/api-contract/staff';
 import { type } from 'arktype';
 import type { Server } from '../../http/server';
 import { auditRead } from '../auditLog/auditRead';
 import { clinicianAccess, getStaffContext } from '../auth/staffAccess';
-import { listAttentionItems } from './attentionQueue';
+import { countAttentionItems, listAttentionItems } from './attentionQueue';
 import { markReviewed } from './reviews';
 
 export function registerAttentionRoutes(server: Server): void {
@@ -30,6 +31,15 @@ export function registerAttentionRoutes(server: Server): void {
       await auditRead(request, 'list', members);
       return page;
     },
+  );
+
+  server.get(
+    '/staff/attention-count',
+    {
+      config,
+      schema: { summary: 'Count what needs attention, without naming a member', response: { 200: totalCountSchema } },
+    },
+    (request) => countAttentionItems(getStaffContext(request)),
   );
 
   server.post(
