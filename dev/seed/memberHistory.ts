@@ -11,7 +11,7 @@ import {
   type Session,
 } from '@fitness/programs';
 import { updateProfile } from '../../apps/server/src/profile/profileQueries';
-import { insertSession } from '../../apps/server/src/sessions/sessionQueries';
+import { insertSession } from '../../apps/server/src/sessions/insertSession';
 import type { FactoryContext } from '../../apps/server/test/support/factories';
 import { createCompletedSession } from '../../apps/server/test/support/sampleRecords';
 

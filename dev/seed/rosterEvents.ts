@@ -4,7 +4,7 @@ import { insertAssessment } from '../../apps/server/src/assessments/assessmentQu
 import { addMilliseconds, MS_PER_MINUTE } from '../../apps/server/src/clock';
 import { assessments, excusedRanges, invites, members } from '../../apps/server/src/database/schema';
 import { savePainReport } from '../../apps/server/src/painReports/painReportQueries';
-import { insertSession } from '../../apps/server/src/sessions/sessionQueries';
+import { insertSession } from '../../apps/server/src/sessions/insertSession';
 import { createTestAssessmentTask, type Member } from '../../apps/server/test/support/factories';
 import {
   createCompletedSession,

@@ -1,4 +1,4 @@
-import { insertSession } from '../../apps/server/src/sessions/sessionQueries';
+import { insertSession } from '../../apps/server/src/sessions/insertSession';
 import { createTestAccount, createTestHistory, createTestProgram } from '../../apps/server/test/support/factories';
 import { createCompletedSession } from '../../apps/server/test/support/sampleRecords';
 import { expect, test } from './consoleFixtures';

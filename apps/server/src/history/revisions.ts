@@ -14,8 +14,6 @@ export type RevisionRange = {
   lastRevision: number;
 };
 
-export const NEXT_REVISION = sql`${members.revision} + 1`;
-
 /**
  * Returns the revision for a change to the member's history. The member's row stays locked until `transaction` ends,
  * so revisions commit in order and a reader that has seen one revision cannot later miss a lower one.
@@ -23,7 +21,7 @@ export const NEXT_REVISION = sql`${members.revision} + 1`;
 export async function incrementRevision(transaction: Queryable, memberId: string): Promise<number> {
   const rows = await transaction
     .update(members)
-    .set({ revision: NEXT_REVISION })
+    .set({ revision: sql`${members.revision} + 1` })
     .where(eq(members.id, memberId))
     .returning({ revision: members.revision });
   return getOnlyRow(rows).revision;

@@ -5,8 +5,9 @@ import type { Dependencies } from '../dependencies';
 import { readHistoryPage } from '../history/revisions';
 import { ApiError } from '../http/ApiError';
 import type { Server } from '../http/server';
+import { insertSession } from './insertSession';
 import { applySessionDefaults } from './sessionDefaults';
-import { insertSession, listSessions } from './sessionQueries';
+import { listSessions } from './sessionQueries';
 
 export function registerSessionRoutes(server: Server, { database, clock }: Dependencies): void {
   const config = { access: memberAccess };

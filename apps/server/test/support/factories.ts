@@ -21,7 +21,7 @@ import { incrementRevision } from '../../src/history/revisions';
 import { generateInviteCode } from '../../src/invites/inviteCodes';
 import { updateProfile } from '../../src/profile/profileQueries';
 import { convertProgramRow, findLatestProgram } from '../../src/programs/programQueries';
-import { insertSession } from '../../src/sessions/sessionQueries';
+import { insertSession } from '../../src/sessions/insertSession';
 import { createCompletedSession } from './sampleRecords';
 
 export const TEST_PASSWORD = 'sample-password';
