@@ -31,7 +31,7 @@ function convertToNativeNode(node: SVGVNode): SVGVNode {
 function renderChart(option: EChartsOption, width: number, height: number): ReactNode {
   const chart = echarts.init(null, null, { renderer: 'svg', ssr: true, width, height });
   chart.setOption({ ...option, animation: false });
-  const node = (chart.getZr().painter as unknown as SVGPainter).renderToVNode() as SVGVNode;
+  const node = (chart.getZr().painter as unknown as SVGPainter).renderToVNode({ useViewBox: true }) as SVGVNode;
   chart.dispose();
 
   // SvgChart reads `node` only when it mounts, so each new node needs a new key.
